@@ -24,6 +24,7 @@ const phoneProject = (platform) => {
       "^(react-native-gesture-handler)/(ReanimatedSwipeable)$":
         "<rootDir>/node_modules/$1/src/components/$2",
     },
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace(
         "(?!(",
@@ -44,6 +45,7 @@ module.exports = {
       testMatch: ["<rootDir>/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "\\.phone\\.test\\."],
       moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+      transform: { "\\.(mjs|[jt]sx?)$": "babel-jest" },
       transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
     },
     phoneProject("ios"),
