@@ -1,0 +1,3 @@
+export const calendar = {
+  empty: "No training logged yet. Tap + to start.",
+};

@@ -1,0 +1,3 @@
+/** `1 set`, `2 sets`. */
+export const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? "" : "s"}`;

@@ -1,0 +1,3 @@
+export const dayImage = {
+  title: "Share Preview",
+};

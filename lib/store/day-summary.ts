@@ -1,0 +1,39 @@
+import { compareText, groupBy } from "../collections";
+import type { DateKey } from "../dates";
+import { combineTotals, type Totals, totalsOf } from "../set-math";
+import { countUnsent, liveDocsOf, type StoredDoc, type Unsent } from "./docs";
+
+export type ExerciseTotals = Totals & { exerciseId: string };
+
+/** What calendars and graphs need of a day, so that they never read its sets. */
+export type DaySummary = Unsent & {
+  date: DateKey;
+  /** Of all exercises. A training day has `totals.sets > 0`. */
+  totals: Totals;
+  exercises: readonly ExerciseTotals[];
+  bodyWeightKg: number | null;
+};
+
+export const summarizeDay = (
+  date: DateKey,
+  docs: readonly StoredDoc[],
+): DaySummary => {
+  // Creation order keeps the sums identical on every device, and the exercise begun last at the end.
+  const sets = liveDocsOf(docs, "sets").sort(
+    (a, b) =>
+      compareText(a.createdAt, b.createdAt) ||
+      a.order - b.order ||
+      compareText(a.id, b.id),
+  );
+  const exercises = Array.from(
+    groupBy(sets, (set) => set.exerciseId),
+    ([exerciseId, lifts]) => ({ exerciseId, ...totalsOf(lifts) }),
+  );
+  return {
+    date,
+    totals: combineTotals(exercises),
+    exercises,
+    bodyWeightKg: liveDocsOf(docs, "weights")[0]?.weightKg ?? null,
+    ...countUnsent(docs),
+  };
+};

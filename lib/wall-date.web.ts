@@ -1,0 +1,3 @@
+import { type DateKey, toDateKey } from "./dates";
+
+export const wallDate = (): DateKey => toDateKey(new Date());
