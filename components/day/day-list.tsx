@@ -1,0 +1,119 @@
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import { StyleSheet, View } from "react-native";
+import type { RenderItem } from "react-native-draggable-flatlist";
+import type { FlatList } from "react-native-gesture-handler";
+
+import { TEXT } from "@/constants/texts";
+import { RADIUS } from "@/constants/theme";
+import { saveEdit } from "@/hooks/save-edit";
+import { useTheme } from "@/hooks/use-theme";
+import type { Day, Session } from "@/lib/day";
+import { orderDay } from "@/lib/edits/sets";
+import { haptics } from "@/lib/haptics";
+
+import { EmptyState } from "../empty-state";
+import { MoveRows, ReorderList } from "../reorder-list";
+import { Sheet } from "../sheet";
+import { DayHead } from "./day-head";
+import { FIRST_FRAME_ROWS, SessionBlock } from "./session-block";
+
+type DayListProps = { day: Day; added: string | undefined };
+
+/** An exercise's name and buttons take about this many rows' height. */
+const ROWS_AROUND_SETS = 3;
+/** Long enough for a new exercise to be laid out. */
+const SCROLL_DELAY_MS = 80;
+
+const keyOf = (session: Session): string => session.exercise.id;
+
+const sessionsInFirstFrame = (sessions: readonly Session[]): number => {
+  let rows = 0;
+  const last = sessions.findIndex(
+    ({ sets }) => (rows += sets.length + ROWS_AROUND_SETS) >= FIRST_FRAME_ROWS,
+  );
+  return (last < 0 ? sessions.length : last) + 1;
+};
+
+export const DayList = ({ day, added }: DayListProps): ReactElement => {
+  const { colors } = useTheme();
+  const { date, sessions } = day;
+  const list = useRef<FlatList<Session>>(null);
+  const [movingId, setMovingId] = useState<string>();
+  const moving = sessions.find((session) => keyOf(session) === movingId);
+  const onMove = sessions.length > 1 ? setMovingId : undefined;
+
+  useEffect(() => {
+    if (!added) return;
+    const timer = setTimeout(
+      () => list.current?.scrollToEnd({ animated: false }),
+      SCROLL_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [added]);
+
+  const reorder = (ordered: Session[]): Promise<boolean> => {
+    setMovingId(undefined);
+    return saveEdit(orderDay(date, ordered.map(keyOf)), haptics.bump);
+  };
+  const renderItem = useCallback<RenderItem<Session>>(
+    ({ item, drag, isActive }) => (
+      <SessionBlock {...item} lifted={isActive} onDrag={drag} onMove={onMove} />
+    ),
+    [onMove],
+  );
+
+  return (
+    <>
+      <ReorderList
+        ref={list}
+        items={sessions}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        onReorder={reorder}
+        initialNumToRender={sessionsInFirstFrame(sessions)}
+        maxToRenderPerBatch={2}
+        windowSize={9}
+        ListHeaderComponent={<DayHead day={day} />}
+        ListFooterComponent={
+          <View style={[styles.foot, { backgroundColor: colors.card }]}>
+            {sessions.length === 0 && (
+              <EmptyState
+                icon="barbell"
+                title={TEXT.day.emptyTitle}
+                body={TEXT.day.emptyBody}
+              />
+            )}
+          </View>
+        }
+      />
+      {moving && (
+        <Sheet
+          title={moving.exercise.name}
+          onClose={() => setMovingId(undefined)}
+        >
+          <View>
+            <MoveRows
+              items={sessions}
+              index={sessions.indexOf(moving)}
+              onReorder={reorder}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  foot: {
+    minHeight: RADIUS,
+    borderBottomLeftRadius: RADIUS,
+    borderBottomRightRadius: RADIUS,
+  },
+});

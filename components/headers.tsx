@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TEXT } from "@/constants/texts";
+import { GUTTER, TOUCH_SIZE } from "@/constants/theme";
+
+import { RoundButton } from "./round-button";
+import { Text } from "./text";
+
+type HeaderProps = { title: string; action?: ReactNode };
+
+export const TabHeader = ({ title, action }: HeaderProps): ReactElement => (
+  <View style={[styles.header, styles.tab]}>
+    <Text variant="heading" role="heading" maxScale={1.15} style={styles.grow}>
+      {title}
+    </Text>
+    {action}
+  </View>
+);
+
+export const BackHeader = ({
+  title,
+  subtitle,
+  action,
+}: HeaderProps & { subtitle?: string }): ReactElement => {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <RoundButton
+        icon="chevron-back"
+        label={TEXT.common.back}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.grow}>
+        <Text variant="title" role="heading" maxScale={1.2} centered>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="muted" maxScale={1.3} centered>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: GUTTER - 5,
+    paddingVertical: 4,
+  },
+  tab: { minHeight: 64, paddingHorizontal: GUTTER },
+  grow: { flex: 1 },
+  action: { minWidth: TOUCH_SIZE },
+});

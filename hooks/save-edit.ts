@@ -1,0 +1,27 @@
+import { toast } from "sonner-native";
+
+import { TEXT } from "@/constants/texts";
+import { EditRefused } from "@/lib/edits/edit-refused";
+import { haptics } from "@/lib/haptics";
+import type { Edit } from "@/lib/store/record-store";
+
+import { recordStore } from "./use-logbook";
+import { syncAfterSave } from "./use-sync-store";
+
+/** Stores and queues a change, never waiting for the network. On failure it tells the user and gives false. */
+export const saveEdit = async (
+  edit: Edit,
+  feedback: () => void = haptics.success,
+): Promise<boolean> => {
+  try {
+    await recordStore().apply(edit);
+  } catch (error) {
+    toast.error(
+      error instanceof EditRefused ? error.message : TEXT.common.saveFailed,
+    );
+    return false;
+  }
+  feedback();
+  syncAfterSave();
+  return true;
+};
