@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
 
 import { TEXT } from "@/constants/texts";
-import { FONTS, GUTTER, RADIUS } from "@/constants/theme";
+import { FONTS, GUTTER, MOTION_MS, RADIUS } from "@/constants/theme";
 import { saveEdit } from "@/hooks/save-edit";
 import { useTheme } from "@/hooks/use-theme";
 import { haptics } from "@/lib/haptics";
@@ -13,6 +14,10 @@ import type { Edit } from "@/lib/store/record-store";
 import { Button } from "./button";
 import { Text } from "./text";
 
+const ANIMATION = {
+  enter: FadeInDown.duration(MOTION_MS),
+  exit: FadeOut.duration(MOTION_MS),
+};
 const UNDO_MS = 6000;
 /** Clears the tab bar, and the two rows of buttons at the foot of a Day. */
 const BOTTOM_OFFSET = 128;
@@ -26,6 +31,7 @@ export const Toasts = (): ReactElement => {
       position="bottom-center"
       offset={bottom + BOTTOM_OFFSET}
       visibleToasts={2}
+      animation={ANIMATION}
       theme={dark ? "dark" : "light"}
       swipeToDismissDirection="left"
       toastOptions={{
