@@ -2,6 +2,9 @@ import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
+import { startOfWeek } from "date-fns/startOfWeek";
+
+import type { WeekStart } from "@/contract/records";
 
 /** `YYYY-MM-DD` on the user's wall calendar. Keys sort and compare as strings. */
 export type DateKey = string;
@@ -22,6 +25,12 @@ export const plusDays = (date: DateKey, days: number): DateKey =>
 
 export const plusMonths = (date: DateKey, months: number): DateKey =>
   toDateKey(addMonths(fromDateKey(date), months));
+
+/** The seven dates of the week that holds `date`. */
+export const weekOf = (date: DateKey, weekStart: WeekStart): DateKey[] => {
+  const first = startOfWeek(fromDateKey(date), { weekStartsOn: weekStart });
+  return Array.from({ length: 7 }, (_, day) => toDateKey(addDays(first, day)));
+};
 
 const MS_PER_DAY = 86_400_000;
 
