@@ -27,12 +27,14 @@ export const BackHeader = ({
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <RoundButton
-        icon="chevron-back"
-        label={TEXT.common.back}
-        onPress={() => navigation.goBack()}
-      />
-      <View style={styles.grow}>
+      <View style={styles.side}>
+        <RoundButton
+          icon="chevron-back"
+          label={TEXT.common.back}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+      <View style={styles.middle}>
         <Text variant="title" role="heading" maxScale={1.2} centered>
           {title}
         </Text>
@@ -42,7 +44,7 @@ export const BackHeader = ({
           </Text>
         )}
       </View>
-      <View style={styles.action}>{action}</View>
+      <View style={[styles.side, styles.end]}>{action}</View>
     </View>
   );
 };
@@ -58,5 +60,7 @@ const styles = StyleSheet.create({
   },
   tab: { minHeight: 64, paddingHorizontal: GUTTER },
   grow: { flex: 1 },
-  action: { minWidth: TOUCH_SIZE },
+  side: { flexGrow: 1, flexBasis: TOUCH_SIZE },
+  end: { alignItems: "flex-end" },
+  middle: { flexShrink: 1 },
 });

@@ -12,6 +12,8 @@ import { GAP, GUTTER, MAX_CONTENT_WIDTH } from "@/constants/theme";
 import { useTabBarClearance } from "@/hooks/use-tab-bar-clearance";
 import { useTheme } from "@/hooks/use-theme";
 
+import { Hairline } from "./hairline";
+
 type ScreenProps = { children: ReactNode };
 
 /** Keeps a screen clear of the notch, the home bar and the keyboard. A tab's content runs on under the tab bar. */
@@ -59,7 +61,10 @@ export const ScreenScroll = ({
 
 /** A screen's main actions, held at the bottom, under the thumb and above the keyboard. */
 export const ScreenFooter = ({ children }: ScreenProps): ReactElement => (
-  <View style={styles.footer}>{children}</View>
+  <>
+    <Hairline />
+    <View style={styles.footer}>{children}</View>
+  </>
 );
 
 export const CenteredScreen = ({ children }: ScreenProps): ReactElement => (
@@ -83,7 +88,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: 8,
     paddingHorizontal: GUTTER,
-    paddingTop: 8,
+    paddingTop: 10,
     paddingBottom: GAP,
   },
 });

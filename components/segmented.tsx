@@ -69,6 +69,7 @@ export const Segmented = <T extends string | number>({
             >
               <Text
                 variant="label"
+                size={chips ? 14 : 13}
                 tone={chosen ? "onAccent" : "accent"}
                 maxScale={1.5}
                 centered
@@ -87,11 +88,11 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", borderWidth: 1.5, borderRadius: RADIUS },
   chips: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -3 },
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, padding: 3 },
-  share: { flexGrow: 1, flexShrink: 1 },
+  share: { flex: 1 },
   face: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: 4,
+    paddingVertical: 4,
     borderRadius: RADIUS - 4,
   },
   chip: { paddingHorizontal: 14, borderWidth: 1.5, borderRadius: TOUCH_SIZE },

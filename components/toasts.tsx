@@ -19,8 +19,8 @@ const ANIMATION = {
   exit: FadeOut.duration(MOTION_MS),
 };
 const UNDO_MS = 6000;
-/** Clears the tab bar, and the two rows of buttons at the foot of a Day. */
-const BOTTOM_OFFSET = 128;
+/** Clears the tab bar's +, and the buttons at the foot of a screen. */
+const BOTTOM_OFFSET = 84;
 
 /** Shows what any screen passes to sonner's `toast`. */
 export const Toasts = (): ReactElement => {

@@ -7,6 +7,7 @@ import { BackHeader } from "@/components/headers";
 import { Screen, ScreenFooter } from "@/components/screen";
 import { TEXT } from "@/constants/texts";
 import { useDay } from "@/hooks/use-day";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useToday } from "@/hooks/use-today";
 import type { StackScreenProps } from "@/lib/routes";
 
@@ -17,47 +18,53 @@ export const DayScreen = ({
   const { date, added } = route.params;
   const day = useDay(date);
   const today = useToday();
+  const roomForIcons = useFontScale() < 1.1;
 
   return (
     <Screen>
-      <BackHeader title={date === today ? TEXT.common.today : TEXT.day.title} />
-      <View style={styles.grow}>
-        {day && <DayList day={day} added={added} />}
-      </View>
-      <ScreenFooter>
-        <View style={styles.pair}>
+      <BackHeader
+        title={date === today ? TEXT.common.today : TEXT.day.title}
+        action={
           <Button
             compact
             look="outline"
-            icon="scale-outline"
+            icon={roomForIcons ? "share-outline" : undefined}
+            label={TEXT.common.share}
+            style={styles.share}
+            disabled={!day?.sessions.length}
+            onPress={() => navigation.navigate("SharePreview", { date })}
+          />
+        }
+      />
+      <View style={styles.list}>
+        {day && <DayList day={day} added={added} />}
+      </View>
+      <ScreenFooter>
+        <View style={styles.actions}>
+          <Button
+            look="outline"
+            icon={roomForIcons ? "scale-outline" : undefined}
             label={TEXT.common.logWeight}
-            style={styles.half}
+            style={styles.action}
             disabled={date > today}
             onPress={() => navigation.navigate("WeightEntry", { date })}
           />
           <Button
-            compact
-            look="outline"
-            icon="share-outline"
-            label={TEXT.common.share}
-            style={styles.half}
-            disabled={!day?.sessions.length}
-            onPress={() => navigation.navigate("SharePreview", { date })}
+            icon={roomForIcons ? "add" : undefined}
+            label={TEXT.day.addExercise}
+            style={styles.action}
+            disabled={date > today}
+            onPress={() => navigation.navigate("ExercisePicker", { date })}
           />
         </View>
-        <Button
-          icon="add"
-          label={TEXT.day.addExercise}
-          disabled={date > today}
-          onPress={() => navigation.navigate("ExercisePicker", { date })}
-        />
       </ScreenFooter>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
-  pair: { flexDirection: "row", gap: 8 },
-  half: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
+  share: { marginRight: 5, paddingHorizontal: 12 },
+  list: { flex: 1 },
+  actions: { flexDirection: "row", gap: 8 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
 });

@@ -47,7 +47,10 @@ export const LineChart = ({
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 4 * GUTTER;
 
   const { frame, spots, gridLines, linePath, areaPath } = useMemo(() => {
-    const axis = fitAxis(points.map(({ value }) => display.convert(value)));
+    const axis = fitAxis(
+      points.map(({ value }) => display.convert(value)),
+      display.step,
+    );
     const labelWidth =
       LABEL_CHAR_WIDTH *
       Math.max(...axis.ticks.map((tick) => formatNumber(tick).length));

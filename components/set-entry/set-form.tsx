@@ -18,7 +18,6 @@ import { addSets, correctSet } from "@/lib/edits/sets";
 import { Button } from "../button";
 import { deleteSet } from "../day/delete-set";
 import { EmptyState } from "../empty-state";
-import { Hairline } from "../hairline";
 import { BackHeader } from "../headers";
 import { Prompt } from "../prompt";
 import { RoundButton } from "../round-button";
@@ -137,7 +136,6 @@ export const SetForm = ({
           />
         )}
       </ScreenScroll>
-      <Hairline />
       <SetFields
         draft={draft}
         unit={unit}

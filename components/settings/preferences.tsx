@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { TEXT } from "@/constants/texts";
 import type { Settings, Unit, WeekStart } from "@/contract/records";
 import { saveEdit } from "@/hooks/save-edit";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useLogbook } from "@/hooks/use-logbook";
 import { changeSettings } from "@/lib/edits/settings";
 
@@ -27,6 +27,7 @@ const change = (settings: Partial<Settings>): void =>
 export const Preferences = (): ReactElement => {
   const unit = useLogbook((logbook) => logbook.unit);
   const weekStart = useLogbook((logbook) => logbook.weekStart);
+  const control = { width: useFontScale() > 1.2 ? "100%" : 148 } as const;
 
   return (
     <SettingsGroup title={TEXT.settings.preferences}>
@@ -35,7 +36,7 @@ export const Preferences = (): ReactElement => {
           label={TEXT.settings.unit}
           choices={UNITS}
           value={unit}
-          style={styles.control}
+          style={control}
           onChange={(value) => change({ unit: value })}
         />
       </ListRow>
@@ -44,14 +45,10 @@ export const Preferences = (): ReactElement => {
           label={TEXT.settings.weekStart}
           choices={WEEK_STARTS}
           value={weekStart}
-          style={styles.control}
+          style={control}
           onChange={(value) => change({ weekStart: value })}
         />
       </ListRow>
     </SettingsGroup>
   );
 };
-
-const styles = StyleSheet.create({
-  control: { minWidth: 164 },
-});

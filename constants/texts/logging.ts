@@ -1,5 +1,5 @@
 export const day = {
-  title: "Workout",
+  title: "Day",
   volume: "Volume",
   sets: "Sets",
   bodyWeight: "Body weight",

@@ -29,19 +29,24 @@ export type Plot = {
 };
 
 const TICK_COUNT = 4;
-/** Keeps ticks at least 0.1 apart, since labels have one decimal. */
-const MIN_SPAN = 0.4;
 /** A column of this width keeps only its highest and lowest points. */
 const COLUMN_WIDTH = 2;
 
-/** Fits an axis to the values as they are displayed. Equal values land in its middle. */
-export const fitAxis = (converted: readonly number[]): Axis => {
+/**
+ * Fits an axis to the values as they are displayed, with ticks at least `step`
+ * apart. Equal values land in its middle.
+ */
+export const fitAxis = (converted: readonly number[], step: number): Axis => {
   const values = converted.map((value) => toTenths(value) / 10);
   const min = Math.min(...values);
   const max = Math.max(...values);
   if (min === max) return { values, low: min - 1, high: max + 1, ticks: [min] };
 
-  const [low, high] = nice(min, Math.max(max, min + MIN_SPAN), TICK_COUNT);
+  const [low, high] = nice(
+    min,
+    Math.max(max, min + step * TICK_COUNT),
+    TICK_COUNT,
+  );
   return { values, low, high, ticks: ticks(low, high, TICK_COUNT) };
 };
 

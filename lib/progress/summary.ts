@@ -29,6 +29,8 @@ export const summarize = (points: readonly Point[]): Summary | undefined => {
 /** Turns a series' stored values into what the user reads. */
 export type Display = {
   unit: string;
+  /** The smallest difference that can be shown. */
+  step: number;
   convert(value: number): number;
   format(value: number): string;
 };
@@ -38,6 +40,7 @@ export const displayFor = (scale: Scale, unit: Unit): Display => {
     scale === "reps" ? value : fromKg(value, unit);
   return {
     unit: scale === "reps" ? TEXT.progress.reps : unit,
+    step: scale === "reps" ? 1 : 0.1,
     convert,
     format: (value) =>
       (scale === "measure" ? formatFixed : formatNumber)(convert(value)),
