@@ -38,6 +38,17 @@ export const issueResetToken = async (
   });
 };
 
+/** For a link that was never sent, which must not count towards the cap. */
+export const withdrawResetToken = async (
+  db: Database,
+  token: string,
+): Promise<void> => {
+  await db
+    .deleteFrom("reset_links")
+    .where("token_hash", "=", hashToken(token))
+    .execute();
+};
+
 export const findResetOwner = (
   db: Database,
   token: string,

@@ -47,9 +47,11 @@ export const createApp = async (services: Services): Promise<App> => {
   app.setNotFoundHandler(async () => {
     throw new Refused("not_found", "There is no such call.");
   });
-  app.addHook("onRequest", async (_request, reply) => {
+  app.addHook("onSend", async (_request, reply) => {
     reply.header("cache-control", "no-store");
     reply.header("x-content-type-options", "nosniff");
+    // A connection kept alive after its last answer would hold up the shutdown.
+    if (!app.server.listening) reply.header("connection", "close");
   });
   app.addHook("onResponse", async (req, { statusCode, elapsedTime }) => {
     req.log.debug({ req, statusCode, ms: Math.round(elapsedTime) }, "Answered");

@@ -42,6 +42,9 @@ export const sendRefusal = (
   if (details.retryAfterSeconds) {
     reply.header("retry-after", details.retryAfterSeconds);
   }
+  // Hanging up on a client that is still sending would look to it like a network
+  // fault, and it would send the same push again instead of splitting it.
+  if (code === "too_large") reply.header("connection", "keep-alive");
   const refusal: Refusal = { code, message, rejected: details.rejected };
   reply.code(STATUS[code]).send(refusal);
 };

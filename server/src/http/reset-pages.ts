@@ -68,5 +68,5 @@ export const DONE_PAGE = page(
 
 export const SPENT_PAGE = page(
   "This link no longer works",
-  "<p>It has expired or was already used. For a new one, tap “Forgot password” in Setchalk.</p>",
+  "<p>It has expired or was already used. If you just saved a new password, sign in with that.</p><p>For a new link, tap “Forgot password” in Setchalk.</p>",
 );

@@ -8,6 +8,7 @@ import {
   findResetOwner,
   issueResetToken,
   resetPassword,
+  withdrawResetToken,
 } from "../accounts/reset-links";
 import { resetMail } from "../mail/reset-mail";
 import { createResetLimit, OPEN_ROUTE } from "./rate-limits";
@@ -36,7 +37,12 @@ export const resetMailRoutes: FastifyPluginAsync<Services> = async (
     await setImmediate();
     const token = await issueResetToken(db, email);
     if (!token) return;
-    await mailer(resetMail(email, `${publicUrl}/reset?token=${token}`));
+    try {
+      await mailer(resetMail(email, `${publicUrl}/reset?token=${token}`));
+    } catch (error) {
+      await withdrawResetToken(db, token);
+      throw error;
+    }
   };
 
   app.post("/auth/reset", OPEN_ROUTE, async (request) => {

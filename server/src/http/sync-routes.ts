@@ -3,7 +3,7 @@ import type { FastifyPluginAsync } from "fastify";
 
 import { MAX_PUSH_BYTES } from "../../../contract/limits";
 import { instantSchema } from "../../../contract/records";
-import type { PullAnswer, PushAnswer } from "../../../contract/sync";
+import type { PushAnswer } from "../../../contract/sync";
 import { authenticate } from "../accounts/sessions";
 import { Refused } from "../refused";
 import { pullPage } from "../sync/pull";
@@ -17,7 +17,8 @@ const sinceSchema = instantSchema.optional();
 export const syncRoutes: FastifyPluginAsync<Services> = async (app, { db }) => {
   await app.register(compress, {
     encodings: ["gzip"],
-    zlibOptions: { level: 3 },
+    // Ids make up most of a compressed page, so higher levels gain little.
+    zlibOptions: { level: 1, chunkSize: 128 * 1024 },
     globalDecompression: false,
   });
 
@@ -41,12 +42,14 @@ export const syncRoutes: FastifyPluginAsync<Services> = async (app, { db }) => {
 
   app.get<{ Querystring: { since?: unknown } }>(
     "/sync/pull",
-    async (request): Promise<PullAnswer> => {
+    async (request, reply) => {
       const since = sinceSchema.safeParse(request.query.since || undefined);
       if (!since.success) {
         throw new Refused("invalid_since", "Send since as an ISO 8601 time.");
       }
-      return pullPage(db, request.getDecorator<string>("userId"), since.data);
+      const userId = request.getDecorator<string>("userId");
+      const page = await pullPage(db, userId, since.data);
+      return reply.type("application/json").send(page);
     },
   );
 };

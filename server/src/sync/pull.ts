@@ -1,7 +1,6 @@
 import { sql } from "kysely";
 
-import type { PullAnswer } from "../../../contract/sync";
-import type { Database } from "../database/tables";
+import type { Database, Tables } from "../database/tables";
 
 // A page ends with the stamp in which it reaches either figure.
 const PAGE_RECORDS = 2000;
@@ -9,12 +8,37 @@ const PAGE_PAYLOAD_BYTES = 512 * 1024;
 
 const EPOCH = new Date(0).toISOString();
 
-/** Gives the next page of records that the server stored after `since`. */
+type Row = Omit<Tables["records"], "user_id">;
+
+// Payloads are JSON objects already. Splicing them in saves parsing and printing
+// each one again.
+const answerJson = (
+  userId: string,
+  rows: Row[],
+  cursor: string,
+  more: boolean,
+): string => {
+  const quote = JSON.stringify;
+  const owner = quote(userId);
+  const records: Record<string, string[]> = {};
+  for (const row of rows) {
+    const updatedAt = new Date(row.updated_at).toISOString();
+    (records[row.collection] ??= []).push(
+      `{"id":${quote(row.doc_id)},"userId":${owner},"updatedAt":"${updatedAt}","deleted":${row.deleted === 1},${row.payload.slice(1)}`,
+    );
+  }
+  const lists = Object.entries(records).map(
+    ([collection, list]) => `"${collection}":[${list.join()}]`,
+  );
+  return `{"records":{${lists.join()}},"cursor":${quote(cursor)},"more":${more}}`;
+};
+
+/** Gives, as the JSON of a `PullAnswer`, the next page of records stored after `since`. */
 export const pullPage = async (
   db: Database,
   userId: string,
   since: string = EPOCH,
-): Promise<PullAnswer> => {
+): Promise<string> => {
   const owned = db.selectFrom("records").where("user_id", "=", userId);
   const unseen = owned.where("stamp", ">", Date.parse(since)).orderBy("stamp");
 
@@ -43,28 +67,14 @@ export const pullPage = async (
     .where("stamp", "<=", lastStamp)
     .execute();
   const last = rows.at(-1);
-  if (!last) return { records: {}, cursor: since, more: false };
+  if (!last) return answerJson(userId, [], since, false);
 
-  const records: PullAnswer["records"] = {};
-  for (const row of rows) {
-    (records[row.collection] ??= []).push(
-      Object.assign(JSON.parse(row.payload), {
-        id: row.doc_id,
-        userId,
-        updatedAt: new Date(row.updated_at).toISOString(),
-        deleted: row.deleted === 1,
-      }),
-    );
-  }
   const next = await owned
     .select("stamp")
     .where("stamp", ">", last.stamp)
     .orderBy("stamp")
     .limit(1)
     .executeTakeFirst();
-  return {
-    records,
-    cursor: new Date(last.stamp).toISOString(),
-    more: next !== undefined,
-  };
+  const cursor = new Date(last.stamp).toISOString();
+  return answerJson(userId, rows, cursor, next !== undefined);
 };
