@@ -25,3 +25,10 @@ export const TEST_LOGINS: TestLogin[] = [
   login("huge-days", 4_000, "huge-days"),
   login("many-exercises", 4_000, "many-exercises"),
 ];
+
+/** The account in the released databases under test/fixtures, and its open session. */
+export const FIXTURE_LOGIN = {
+  email: "fixture@example.test",
+  password: "kept since 1.0",
+  token: "session-kept-since-1.0",
+};

@@ -31,6 +31,7 @@ const page = ({ switches, logins, mail }: Panel): string => `<!doctype html>
   body { max-width: 36rem; margin: auto; padding: 1rem }
   label { display: block; margin: .5rem 0 }
   th, td { padding-right: 1rem; text-align: left }
+  td:first-child { overflow-wrap: anywhere }
   pre { white-space: pre-wrap; overflow-wrap: anywhere }
 </style>
 <h1>Setchalk stand-in</h1>

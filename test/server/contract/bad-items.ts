@@ -77,6 +77,8 @@ export const badItemTests = (api) => {
         headers: { "content-type": "application/json" },
       });
     expect(await outcome(pushOf(2_097_152))).toBe("200");
-    expect(await outcome(pushOf(2_097_153))).toBe("413 too_large");
+    const refusal = await pushOf(2_097_153);
+    expect(await outcome(refusal)).toBe("413 too_large");
+    expect(refusal.headers.get("connection")).toBe("keep-alive");
   });
 };

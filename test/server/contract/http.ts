@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { outcome } from "../support/client";
+import { fromClient, outcome } from "../support/client";
 
 const JSON_TYPE = { "content-type": "application/json" };
 const WITH_BODY = [
@@ -84,7 +84,7 @@ export const httpTests = (api) => {
         fc.constantFrom(...WITH_BODY),
         fc.record({ email, password: text, token: text }),
         async (route, json) => {
-          const headers = { "x-forwarded-for": "192.0.2.200" };
+          const headers = fromClient(200);
           const { status } = await api.call(route, { json, headers });
           expect(status).toBeLessThan(500);
         },

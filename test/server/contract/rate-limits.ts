@@ -1,19 +1,16 @@
-import { newCredentials, outcome } from "../support/client";
+import { fromClient, newCredentials, outcome } from "../support/client";
 import { tokenIn } from "../support/inbox";
 import { times } from "../support/items";
 
-// The tests stand where a reverse proxy would, and name the client as it does.
-const from = (client) => ({ "x-forwarded-for": `192.0.2.${client}` });
 const OWNER = 250;
 
 export const rateLimitTests = (api) => {
   const logIn = (client, email, password = "a guess") =>
     api.call("POST /auth/login", {
       json: { email, password },
-      headers: from(client),
+      headers: fromClient(client),
     });
-  const askReset = (client, email) =>
-    api.call("POST /auth/reset", { json: { email }, headers: from(client) });
+  const askReset = (client, email) => api.askReset(email, fromClient(client));
   // Each process keeps its own count.
   const perProcess = (count, call) =>
     Promise.all(times(count * api.urls.length, call));
@@ -58,8 +55,7 @@ export const rateLimitTests = (api) => {
     expect(countOf(answers, 429)).toBe(1);
     await askReset(OWNER, email);
     const token = tokenIn((await api.mailTo(email))[0]);
-    const body = new URLSearchParams({ token, password: "remembered" });
-    await api.call("POST /reset", { body });
+    await api.submitReset(token, "remembered");
     expect(await outcome(logIn(OWNER, email, "remembered"))).toBe("200");
   });
 

@@ -3,21 +3,17 @@ import { linkIn, tokenIn } from "../support/inbox";
 import { aSet, times } from "../support/items";
 
 export const resetTests = (api) => {
-  const ask = (email, headers) =>
-    api.call("POST /auth/reset", { json: { email }, headers });
   const tokenFor = async ({ email }) => {
-    await ask(email);
+    await api.askReset(email);
     return tokenIn((await api.mailTo(email))[0]);
   };
   const open = (token) => api.call(`GET /reset?token=${token}`);
-  const submit = (token, password) =>
-    api.call("POST /reset", { body: new URLSearchParams({ token, password }) });
 
   test("known and unknown addresses get one answer, and only the known get mail", async () => {
     const { email } = await api.signUp();
     const nobody = newCredentials().email;
-    const unknown = await ask(nobody);
-    const known = await ask(` ${email.toUpperCase()}`);
+    const unknown = await api.askReset(nobody);
+    const known = await api.askReset(` ${email.toUpperCase()}`);
     expect([unknown.status, known.status]).toEqual([200, 200]);
     expect(unknown.body).toEqual(known.body);
     expect(await api.mailTo(email)).toHaveLength(1);
@@ -26,7 +22,7 @@ export const resetTests = (api) => {
 
   test("the link's host is not the caller's to choose", async () => {
     const { email } = await api.signUp();
-    await ask(email, { "x-forwarded-host": "elsewhere.example.test" });
+    await api.askReset(email, { "x-forwarded-host": "elsewhere.example.test" });
     const [text] = await api.mailTo(email);
     expect(linkIn(text)).toBe(`${api.publicUrl}/reset?token=${tokenIn(text)}`);
   });
@@ -39,7 +35,9 @@ export const resetTests = (api) => {
     expect(await outcome(phone.pull())).toBe("200");
 
     const password = "a new one & 100% +💪";
-    expect((await submit(token, password)).body).toContain("Password changed");
+    expect((await api.submitReset(token, password)).body).toContain(
+      "Password changed",
+    );
     expect(await outcome(phone.pull())).toBe("401 unauthorized");
     expect(await outcome(tablet.pull())).toBe("401 unauthorized");
     await expect(api.logIn(phone)).rejects.toThrow("wrong_password");
@@ -51,19 +49,19 @@ export const resetTests = (api) => {
     const token = await tokenFor(await api.signUp());
     expect(await outcome(open(token))).toBe("200");
     expect(await outcome(open(token))).toBe("200");
-    const short = await submit(token, "12345");
+    const short = await api.submitReset(token, "12345");
     expect(short.status).toBe(400);
     expect(short.body).toContain("6 to 1024 characters");
-    expect(await outcome(submit(token, "123456"))).toBe("200");
+    expect(await outcome(api.submitReset(token, "123456"))).toBe("200");
   });
 
   test("a link works once, even in a race, and takes its siblings with it", async () => {
     const { email } = await api.signUp();
-    await Promise.all([ask(email), ask(email)]);
+    await Promise.all([api.askReset(email), api.askReset(email)]);
     const tokens = (await api.mailTo(email, 2)).map(tokenIn);
     const results = await Promise.all(
       times(4, (index) =>
-        outcome(submit(tokens[index % 2], `choice ${index}`)),
+        outcome(api.submitReset(tokens[index % 2], `choice ${index}`)),
       ),
     );
     expect([...results].sort()).toEqual(["200", "410", "410", "410"]);
@@ -75,7 +73,7 @@ export const resetTests = (api) => {
     const phone = await api.signUp();
     const link = api.device(await tokenFor(phone));
     expect(await outcome(link.pull())).toBe("401 unauthorized");
-    expect(await outcome(submit(phone.token, "123456"))).toBe("410");
+    expect(await outcome(api.submitReset(phone.token, "123456"))).toBe("410");
   });
 
   test("the page keeps its address to itself and shows the e-mail as text", async () => {

@@ -2,6 +2,8 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { startStandIn } from "@/dev/stand-in";
+import { openPostgres } from "@/server/src/database/postgres";
+import { openSqlite } from "@/server/src/database/sqlite";
 
 import { startInbox } from "./inbox";
 import { launchServer } from "./launch";
@@ -24,6 +26,15 @@ export const describeOnBothDatabases = (name: string, tests) => {
   describeWithPostgres(`${name} on PostgreSQL`, () =>
     tests(async () => (await startPostgres()).settings),
   );
+};
+
+/** The test's own connection to the database that a server with these settings uses. */
+export const connectTo = async ({ DATABASE_URL, DATA_DIR }) => {
+  const db = await (DATABASE_URL
+    ? openPostgres(DATABASE_URL)
+    : openSqlite(path.join(DATA_DIR, "setchalk.sqlite")));
+  onCleanUp(() => db.destroy());
+  return db;
 };
 
 export const mailInFolder = (dataDir: string) => {

@@ -22,6 +22,11 @@ export const newCredentials = (): Credentials => ({
   password: randomUUID(),
 });
 
+/** The tests stand where a reverse proxy would, and name a client as it does. */
+export const fromClient = (client: number) => ({
+  "x-forwarded-for": `192.0.2.${client}`,
+});
+
 /** With several addresses, calls go to each in turn, as from a load balancer. */
 export const createClient = (...urls: string[]) => {
   let turn = 0;
@@ -83,6 +88,10 @@ export const createClient = (...urls: string[]) => {
     signUp: (credentials = newCredentials()) =>
       enter("POST /auth/signup", credentials),
     logIn: (credentials: Credentials) => enter("POST /auth/login", credentials),
+    askReset: (email: string, headers?: CallOptions["headers"]) =>
+      call("POST /auth/reset", { json: { email }, headers }),
+    submitReset: (token: string, password: string) =>
+      call("POST /reset", { body: new URLSearchParams({ token, password }) }),
   };
 };
 

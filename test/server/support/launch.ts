@@ -4,12 +4,14 @@ import path from "node:path";
 
 import { isRunning, ROOT } from "@/scripts/processes";
 
+import { type Client, createClient } from "./client";
 import { eventually, onCleanUp, scratchFolder } from "./scratch";
 
 export type Env = Record<string, string>;
 
 export type LaunchedServer = {
   url: string;
+  api: Client;
   pid: number;
   output: () => string;
   /** Resolves to the exit code, which is null after a kill. */
@@ -41,5 +43,11 @@ export const launchServer = async (
     const [code] = await closed;
     throw new Error(`Exit code ${code}: ${output}`);
   });
-  return { url, pid: child.pid!, output: () => output, stop };
+  return {
+    url,
+    api: createClient(url),
+    pid: child.pid!,
+    output: () => output,
+    stop,
+  };
 };

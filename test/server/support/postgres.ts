@@ -1,7 +1,13 @@
 import { execFile, execFileSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { chownSync, existsSync, readdirSync, writeFileSync } from "node:fs";
+import {
+  chmodSync,
+  chownSync,
+  existsSync,
+  readdirSync,
+  writeFileSync,
+} from "node:fs";
 import { type AddressInfo, createServer } from "node:net";
 import path from "node:path";
 import { promisify } from "node:util";
@@ -62,6 +68,7 @@ export const startPostgres = async (): Promise<Postgres> => {
   const options = { cwd, ...unprivileged(cwd) };
   const password = randomUUID();
   writeFileSync(path.join(cwd, "password"), password);
+  chmodSync(path.join(cwd, "password"), 0o644);
   const flags = "-U setchalk -A scram-sha-256 -E UTF8 --no-locale --no-sync";
   await run(
     program("initdb"),
