@@ -44,7 +44,10 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "\\.phone\\.test\\."],
-      moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+      moduleNameMapper: {
+        "^@/(.*)$": "<rootDir>/$1",
+        "^expo-crypto$": "<rootDir>/test/support/node-crypto.ts",
+      },
       transform: { "\\.(mjs|[jt]sx?)$": "babel-jest" },
       transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
     },

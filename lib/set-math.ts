@@ -1,3 +1,5 @@
+import { fsum, max, sum } from "d3-array";
+
 export type Lift = { weightKg: number; reps: number };
 
 /** The figures of a group of sets. */
@@ -19,27 +21,15 @@ export const estimateOneRepMax = ({ weightKg, reps }: Lift): number => {
   return reps === 1 ? weightKg : (weightKg * (30 + reps)) / 30;
 };
 
-const NO_SETS: Totals = {
-  sets: 0,
-  reps: 0,
-  volumeKg: 0,
-  maxWeightKg: 0,
-  maxReps: 0,
-  oneRepMaxKg: 0,
-};
-
-export const combineTotals = (parts: readonly Totals[]): Totals =>
-  parts.reduce(
-    (all, part) => ({
-      sets: all.sets + part.sets,
-      reps: all.reps + part.reps,
-      volumeKg: all.volumeKg + part.volumeKg,
-      maxWeightKg: Math.max(all.maxWeightKg, part.maxWeightKg),
-      maxReps: Math.max(all.maxReps, part.maxReps),
-      oneRepMaxKg: Math.max(all.oneRepMaxKg, part.oneRepMaxKg),
-    }),
-    NO_SETS,
-  );
+export const combineTotals = (parts: readonly Totals[]): Totals => ({
+  sets: sum(parts, (part) => part.sets),
+  reps: sum(parts, (part) => part.reps),
+  // A plain sum of many sets drifts far enough to round a half the wrong way.
+  volumeKg: fsum(parts, (part) => part.volumeKg),
+  maxWeightKg: max(parts, (part) => part.maxWeightKg) ?? 0,
+  maxReps: max(parts, (part) => part.maxReps) ?? 0,
+  oneRepMaxKg: max(parts, (part) => part.oneRepMaxKg) ?? 0,
+});
 
 export const totalsOf = (lifts: readonly Lift[]): Totals =>
   combineTotals(

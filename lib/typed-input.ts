@@ -22,6 +22,8 @@ export type Reading<T> =
 export type WeightInput = { text: string; storedKg?: number };
 
 const DECIMAL = /^(?=.*\d)\d*(?:\.(\d*))?$/;
+const WHOLE = /^\d+(?:\.0{0,2})?$/;
+/** More could be a thousands separator. */
 const MAX_DECIMALS = 2;
 
 /** Keypads follow the phone's locale: full-width, Arabic and Persian digits and marks all occur. */
@@ -67,10 +69,8 @@ export const readBodyWeight = (
 ): Reading<number> => readWeight(input, unit, BODY_WEIGHT_KG);
 
 export const readReps = (text: string): Reading<number> => {
-  const reps = Number(DECIMAL.exec(toAscii(text))?.[0]);
-  return Number.isInteger(reps) && isWithin(reps, REPS)
-    ? { value: reps }
-    : { error: TEXT.input.reps };
+  const reps = Number(WHOLE.exec(toAscii(text))?.[0]);
+  return isWithin(reps, REPS) ? { value: reps } : { error: TEXT.input.reps };
 };
 
 export const readNote = (text: string): Reading<string> => {

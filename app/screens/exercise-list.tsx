@@ -63,7 +63,10 @@ export const ExerciseListScreen = (): ReactElement => {
             onLongPress={drag}
             onPress={() => setChosenId(item.id)}
           >
-            <View style={[styles.handle, DRAG_HANDLE_STYLE]}>
+            <View
+              testID="drag-handle"
+              style={[styles.handle, DRAG_HANDLE_STYLE]}
+            >
               <Icon name="reorder-three" size={26} tone="muted" />
             </View>
           </ExerciseRow>

@@ -11,8 +11,10 @@ const AT_WORD_START = 0;
 const LETTERS_SWAPPED = 0.05;
 const FUZZY = 0.1;
 
+/** Plurals lose their s, so that "curls" and "pull ups" match. */
 const wordsOf = (text: string): string[] =>
   nameKey(text)
+    .replace(/(\w[^\Ws])s\b/g, "$1")
     .split(/[\s-]+/)
     .filter(Boolean);
 
@@ -36,7 +38,7 @@ export const exerciseSearch = (
     // Joined, so that "pullup" and "dead lift" match too.
     return {
       exercise,
-      words: [...words, exercise.bodyPart],
+      words: [...words, ...wordsOf(exercise.bodyPart)],
       joined: words.join(""),
     };
   });
