@@ -15,6 +15,8 @@ export type Palette = {
   onAccent: string;
   /** A tint that carries `text` and `accent`. */
   accentSoft: string;
+  /** The heat map's shades, from the lightest day's to the heaviest day's. */
+  heat: readonly [string, string, string, string];
   danger: string;
   tabBar: string;
   scrim: string;
@@ -33,6 +35,7 @@ export const PALETTES: Record<"light" | "dark", Palette> = {
     accentFill: "#00baab",
     onAccent: "#1a1a1a",
     accentSoft: "#d2f3f0",
+    heat: ["#a3e6df", "#45cdc0", "#009e91", "#00635a"],
     danger: "#bf271d",
     tabBar: "#ffffffe6",
     scrim: "#00000080",
@@ -49,6 +52,7 @@ export const PALETTES: Record<"light" | "dark", Palette> = {
     accentFill: "#00ccbb",
     onAccent: "#1a1a1a",
     accentSoft: "#1b4443",
+    heat: ["#175c57", "#0c8a80", "#00bfaf", "#70f7e9"],
     danger: "#ff8078",
     tabBar: "#1e1e1ee6",
     scrim: "#000000a6",

@@ -53,6 +53,9 @@ const DATE_STYLES = {
   short: "d MMM",
   month: "MMMM yyyy",
   shortMonth: "MMM yyyy",
+  monthName: "MMMM",
+  shortMonthName: "MMM",
+  shortDayName: "EEE",
 } as const;
 export type DateStyle = keyof typeof DATE_STYLES;
 

@@ -80,7 +80,7 @@ export const readNote = (text: string): Reading<string> => {
 };
 
 /** A browser's date field passes through years such as 0002 while one is typed. */
-const EARLIEST_DATE = "1900-01-01";
+export const EARLIEST_DATE = "1900-01-01";
 
 export const readDate = (date: DateKey, latest: DateKey): Reading<DateKey> => {
   if (date < EARLIEST_DATE) return { error: TEXT.input.noDate };
