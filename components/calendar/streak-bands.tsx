@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import Svg, { Path } from "react-native-svg";
+
+import { useTheme } from "@/hooks/use-theme";
+import type { Band } from "@/lib/calendar/month-grid";
+
+import { GRID_HEIGHT, GRID_MARGIN, gridMetrics } from "./grid-metrics";
+
+type StreakBandsProps = {
+  bands: readonly Band[];
+  width: number;
+  rowHeight: number;
+};
+
+const POINT = 8;
+
+/** Each run is a ribbon: round where it starts and stops, cut like an arrow where it carries on. */
+export const StreakBands = ({
+  bands,
+  width,
+  rowHeight,
+}: StreakBandsProps): ReactElement => {
+  const { colors } = useTheme();
+  const { cellWidth, ringSize } = gridMetrics(width);
+  const radius = ringSize / 2;
+  const reach = radius + 3;
+  const centerOf = (column: number): number =>
+    GRID_MARGIN + (column + 0.5) * cellWidth;
+
+  const outline = (band: Band): string => {
+    const top = (band.row + 0.5) * rowHeight - radius;
+    const left = centerOf(band.firstColumn);
+    const right = centerOf(band.lastColumn);
+    const end = band.openEnd
+      ? `H${right + reach}l${POINT} ${radius}l${-POINT} ${radius}`
+      : `H${right}a${radius} ${radius} 0 0 1 0 ${ringSize}`;
+    const start = band.openStart
+      ? `H${left - reach - POINT}l${POINT} ${-radius}l${-POINT} ${-radius}`
+      : `H${left}a${radius} ${radius} 0 0 1 0 ${-ringSize}`;
+    return `M${left} ${top}${end}${start}z`;
+  };
+
+  return (
+    <Svg width={width} height={GRID_HEIGHT} aria-hidden>
+      <Path d={bands.map(outline).join("")} fill={colors.heat[0]} />
+    </Svg>
+  );
+};

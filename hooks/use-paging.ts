@@ -1,0 +1,91 @@
+import { useCallback, useEffect, useMemo } from "react";
+import { Gesture, type PanGesture } from "react-native-gesture-handler";
+import {
+  cancelAnimation,
+  clamp,
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { MOTION_MS } from "@/constants/theme";
+
+type PagingOptions = {
+  page: number;
+  last: number;
+  width: number;
+  onTurn: (page: number) => void;
+};
+
+type Paging = {
+  /** The page in view, with a fraction while it slides. */
+  position: SharedValue<number>;
+  swipe: PanGesture;
+  isSwiping: () => boolean;
+};
+
+const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
+/** A released page counts as being where its speed would take it in this time. */
+const COAST_SECONDS = 0.2;
+/** The share of the width past which a page turns. */
+const TURN_AT = 0.25;
+/** How much of the finger's movement a page follows when there is none beyond it. */
+const RESISTANCE = 0.2;
+
+/** Slides pages 0 to `last` with the finger, on the UI thread, and to `page` when that changes. */
+export const usePaging = ({
+  page,
+  last,
+  width,
+  onTurn,
+}: PagingOptions): Paging => {
+  const position = useSharedValue(page);
+  const target = useSharedValue(page);
+  const grabbedAt = useSharedValue(page);
+  const swiping = useSharedValue(false);
+
+  useEffect(() => {
+    if (target.get() === page) return;
+    target.set(page);
+    // A distant page slides in from next door.
+    position.set(clamp(position.get(), page - 1, page + 1));
+    position.set(withTiming(page, SLIDE));
+  }, [page, position, target]);
+
+  const swipe = useMemo(() => {
+    const finish = (from: number, to: number): void => {
+      if (to !== from) onTurn(to);
+      // A browser follows a mouse drag with a click, which is still part of the swipe.
+      setTimeout(() => swiping.set(false));
+    };
+
+    return Gesture.Pan()
+      .activeOffsetX([-10, 10])
+      .failOffsetY([-16, 16])
+      .onStart(() => {
+        cancelAnimation(position);
+        grabbedAt.set(position.get());
+        swiping.set(true);
+      })
+      .onUpdate(({ translationX }) => {
+        const pulled = grabbedAt.get() - translationX / width;
+        const allowed = clamp(pulled, 0, last);
+        position.set(allowed + (pulled - allowed) * RESISTANCE);
+      })
+      .onEnd(({ translationX, velocityX }, released) => {
+        const thrown = -(translationX + velocityX * COAST_SECONDS) / width;
+        const turns = released && Math.abs(thrown) > TURN_AT;
+        const step = turns ? Math.sign(thrown) : 0;
+        const from = target.get();
+        const to = clamp(from + step, 0, last);
+        target.set(to);
+        position.set(withTiming(to, SLIDE));
+        scheduleOnRN(finish, from, to);
+      });
+  }, [last, width, onTurn, position, target, grabbedAt, swiping]);
+
+  const isSwiping = useCallback(() => swiping.get(), [swiping]);
+  return { position, swipe, isSwiping };
+};
