@@ -12,8 +12,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `added` is an exercise that was just begun, to scroll to. */
-  Day: { date: DateKey; added?: string };
+  /** `added` names the exercise that just got sets, to bring them into view. */
+  Day: { date: DateKey; added?: { exerciseId: string } };
   /** `created` is the name of an exercise that was just made, to search for. */
   ExercisePicker: { date: DateKey; created?: string };
   ExerciseList: undefined;

@@ -1,21 +1,16 @@
-import {
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { RenderItem } from "react-native-draggable-flatlist";
-import type { FlatList } from "react-native-gesture-handler";
 
 import { TEXT } from "@/constants/texts";
 import { RADIUS } from "@/constants/theme";
 import { saveEdit } from "@/hooks/save-edit";
+import { useRevealRow } from "@/hooks/use-reveal-row";
 import { useTheme } from "@/hooks/use-theme";
 import type { Day, Session } from "@/lib/day";
 import { orderDay } from "@/lib/edits/sets";
 import { haptics } from "@/lib/haptics";
+import type { StackRoutes } from "@/lib/routes";
 
 import { EmptyState } from "../empty-state";
 import { MoveRows, ReorderList } from "../reorder-list";
@@ -23,12 +18,10 @@ import { Sheet } from "../sheet";
 import { DayHead } from "./day-head";
 import { FIRST_FRAME_ROWS, SessionBlock } from "./session-block";
 
-type DayListProps = { day: Day; added: string | undefined };
+type DayListProps = { day: Day; added: StackRoutes["Day"]["added"] };
 
 /** An exercise's name and buttons take about this many rows' height. */
 const ROWS_AROUND_SETS = 3;
-/** Long enough for a new exercise to be laid out. */
-const SCROLL_DELAY_MS = 80;
 
 const keyOf = (session: Session): string => session.exercise.id;
 
@@ -43,19 +36,13 @@ const sessionsInFirstFrame = (sessions: readonly Session[]): number => {
 export const DayList = ({ day, added }: DayListProps): ReactElement => {
   const { colors } = useTheme();
   const { date, sessions } = day;
-  const list = useRef<FlatList<Session>>(null);
+  const reveal = useRevealRow<Session>(
+    added,
+    sessions.findIndex((session) => keyOf(session) === added?.exerciseId),
+  );
   const [movingId, setMovingId] = useState<string>();
   const moving = sessions.find((session) => keyOf(session) === movingId);
   const onMove = sessions.length > 1 ? setMovingId : undefined;
-
-  useEffect(() => {
-    if (!added) return;
-    const timer = setTimeout(
-      () => list.current?.scrollToEnd({ animated: false }),
-      SCROLL_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [added]);
 
   const reorder = (ordered: Session[]): Promise<boolean> => {
     setMovingId(undefined);
@@ -71,7 +58,7 @@ export const DayList = ({ day, added }: DayListProps): ReactElement => {
   return (
     <>
       <ReorderList
-        ref={list}
+        {...reveal}
         items={sessions}
         keyExtractor={keyOf}
         renderItem={renderItem}

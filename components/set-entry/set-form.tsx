@@ -71,7 +71,7 @@ export const SetForm = ({
       navigation.dispatch(
         StackActions.popTo("Day", {
           date,
-          added: sets.length === 0 ? exercise.id : undefined,
+          added: edited ? undefined : { exerciseId: exercise.id },
         }),
       );
     });
@@ -105,9 +105,6 @@ export const SetForm = ({
         }
       />
       <ScreenScroll>
-        {past.length > 0 && (
-          <SectionLabel>{TEXT.setEntry.pastSessions}</SectionLabel>
-        )}
         {past.map((each) => (
           <SessionCard
             key={each.date}

@@ -29,7 +29,6 @@ export const setEntry = {
   discardBody: "What you typed has not been saved.",
   discard: "Discard",
   thisDay: "This day",
-  pastSessions: "Last sessions",
   firstTime: "No earlier sessions",
   bodyweightHint: "For a bodyweight set, enter 0 as the weight.",
   editing: (position: number, date: string): string =>

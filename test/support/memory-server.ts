@@ -19,7 +19,7 @@ export const openMemoryServer = async () => {
         return { accepted: items.map(({ docId }) => docId) };
       },
       pull: async (_token: string, since?: string) =>
-        pullAnswerSchema.parse(await pullPage(db, user.id, since)),
+        pullAnswerSchema.parse(JSON.parse(await pullPage(db, user.id, since))),
     },
     clear: () => db.deleteFrom("records").execute(),
     close: () => db.destroy(),
