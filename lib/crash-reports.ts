@@ -3,11 +3,31 @@ import Bugsnag, { type Event } from "@bugsnag/expo";
 // Bugsnag subscribes to NetInfo, which must be configured first.
 import "./connectivity";
 
+// Where the library attaches a thrown value that is not an Error.
+const THROWN_VALUE_SECTIONS = [
+  "notify()",
+  "error cause",
+  "ErrorUtils globalHandler",
+  "promise rejection tracking",
+];
+
+const SCRIPT_FILE = /\.(bundle|jsbundle|js|tsx?)\b/;
+
+/** A message can quote a record, so only the error's class and stack are sent. */
+const dropMessage = (error: Event["errors"][number]): void => {
+  // The stack parser mistakes some lines of a long message for frames.
+  error.stacktrace = error.stacktrace.filter(({ file }) =>
+    SCRIPT_FILE.test(file),
+  );
+  error.errorMessage = "";
+};
+
 const keepUserIdOnly = (event: Event): void => {
   // With nobody signed in, the library would use its device id as the user's.
   event.setUser(Bugsnag.getUser().id);
   delete event.device.id;
-  for (const error of event.errors) error.errorMessage = "";
+  event.errors.forEach(dropMessage);
+  for (const section of THROWN_VALUE_SECTIONS) event.clearMetadata(section);
 };
 
 export const startCrashReports = (): void => {
@@ -17,7 +37,6 @@ export const startCrashReports = (): void => {
     apiKey,
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
-    maxBreadcrumbs: 0,
     onError: keepUserIdOnly,
   });
 };

@@ -12,3 +12,11 @@ export const stopProcess = async (child: ChildProcess): Promise<void> => {
   child.kill();
   await once(child, "exit");
 };
+
+/** Runs a command's body, and turns a failure into its message and exit code. */
+export const runCommand = (main: () => Promise<void>): void => {
+  main().catch((error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  });
+};

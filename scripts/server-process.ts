@@ -14,8 +14,8 @@ export const startServer = async (
 ): Promise<ChildProcess> => {
   const server = spawn(process.execPath, ["server/dist/main.js"], {
     cwd: ROOT,
-    env: { ...process.env, ...settings, PORT: String(port) },
-    stdio: ["ignore", "ignore", "inherit"],
+    env: { LOG_LEVEL: "warn", ...process.env, ...settings, PORT: String(port) },
+    stdio: ["ignore", "inherit", "inherit"],
   });
   while (isRunning(server)) {
     const health = await fetch(`http://127.0.0.1:${port}/health`).catch(
