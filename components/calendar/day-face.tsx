@@ -28,15 +28,14 @@ export const DayFace = memo(function DayFace({
   ringSize,
 }: DayFaceProps): ReactElement {
   const { colors } = useTheme();
-  const plainTone = future ? "muted" : "text";
 
   return (
     <>
-      {weighed && <Ring size={ringSize} style={styles.mark} />}
+      {weighed && <Ring size={ringSize} strong={trained} style={styles.mark} />}
       {trained && <Dot size={ringSize - 2 * RING_SPACE} style={styles.mark} />}
       <Text
         variant={future ? "body" : "strong"}
-        tone={trained ? "onAccent" : plainTone}
+        tone={trained ? "onAccent" : "text"}
         size={15}
         maxScale={1.25}
       >

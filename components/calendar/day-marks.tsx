@@ -17,9 +17,13 @@ export const Dot = ({ size, style }: MarkProps): ReactElement => {
   return <View style={[style, circle(size), { backgroundColor }]} />;
 };
 
-/** The mark of a body weight entry. */
-export const Ring = ({ size, style }: MarkProps): ReactElement => {
-  const borderColor = useTheme().colors.outline;
+/** The mark of a body weight entry. A `strong` one stands out on a band. */
+export const Ring = ({
+  size,
+  strong,
+  style,
+}: MarkProps & { strong?: boolean }): ReactElement => {
+  const borderColor = useTheme().colors[strong ? "accent" : "outline"];
   return (
     <View style={[style, circle(size), { borderWidth: 1.5, borderColor }]} />
   );

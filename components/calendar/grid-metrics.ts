@@ -3,7 +3,7 @@ export const GRID_HEIGHT = 294;
 /** The space beside the outer columns, into which a band's open end reaches. */
 export const GRID_MARGIN = 10;
 
-const MAX_RING_SIZE = 40;
+const MAX_RING_SIZE = 38;
 
 export type GridMetrics = { cellWidth: number; ringSize: number };
 

@@ -32,7 +32,7 @@ export const PeriodTile = ({
 
   return (
     <Tap
-      aria-label={TEXT.calendar.heatLabel(fullTitle, trainingDays)}
+      aria-label={TEXT.calendar.periodLabel(fullTitle, trainingDays)}
       disabled={disabled}
       style={[
         styles.tile,

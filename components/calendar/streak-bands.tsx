@@ -12,6 +12,9 @@ type StreakBandsProps = {
   rowHeight: number;
 };
 
+/** How much of a band shows around a ring. */
+const BORDER = 2;
+/** The depth of an open end's point or notch. */
 const POINT = 8;
 
 /** Each run is a ribbon: round where it starts and stops, cut like an arrow where it carries on. */
@@ -22,8 +25,8 @@ export const StreakBands = ({
 }: StreakBandsProps): ReactElement => {
   const { colors } = useTheme();
   const { cellWidth, ringSize } = gridMetrics(width);
-  const radius = ringSize / 2;
-  const reach = radius + 3;
+  const radius = ringSize / 2 + BORDER;
+  const reach = cellWidth / 2 - 2;
   const centerOf = (column: number): number =>
     GRID_MARGIN + (column + 0.5) * cellWidth;
 
@@ -33,10 +36,10 @@ export const StreakBands = ({
     const right = centerOf(band.lastColumn);
     const end = band.openEnd
       ? `H${right + reach}l${POINT} ${radius}l${-POINT} ${radius}`
-      : `H${right}a${radius} ${radius} 0 0 1 0 ${ringSize}`;
+      : `H${right}a${radius} ${radius} 0 0 1 0 ${2 * radius}`;
     const start = band.openStart
       ? `H${left - reach - POINT}l${POINT} ${-radius}l${-POINT} ${-radius}`
-      : `H${left}a${radius} ${radius} 0 0 1 0 ${-ringSize}`;
+      : `H${left}a${radius} ${radius} 0 0 1 0 ${-2 * radius}`;
     return `M${left} ${top}${end}${start}z`;
   };
 

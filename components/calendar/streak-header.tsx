@@ -32,6 +32,8 @@ type StreakCountProps = {
   testID: string;
 };
 
+const LEADING = 4;
+
 const StreakCount = ({
   days,
   caption,
@@ -49,6 +51,7 @@ const StreakCount = ({
           maxScale={1}
           tone={tone}
           testID={testID}
+          style={{ lineHeight: size + LEADING, marginBottom: -size / 7 }}
         >
           {days}
         </Text>
@@ -135,13 +138,13 @@ export const StreakHeader = memo(function StreakHeader({
 });
 
 const styles = StyleSheet.create({
-  card: { padding: GUTTER, paddingTop: 8, gap: GAP, borderRadius: RADIUS },
+  card: { padding: GUTTER, paddingTop: GAP, gap: 14, borderRadius: RADIUS },
   counts: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
   amount: {
     flexDirection: "row",
     alignItems: "baseline",
     gap: 4,
-    marginBottom: -4,
+    marginBottom: 2,
   },
   grow: { flex: 1 },
   longest: { alignItems: "flex-end" },

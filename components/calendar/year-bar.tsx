@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { TEXT } from "@/constants/texts";
 import { FIRST_MONTH, yearOf } from "@/lib/calendar/months";
-import { haptics } from "@/lib/haptics";
 
 import { PeriodBar } from "./period-bar";
 
@@ -18,28 +17,20 @@ export const YearBar = ({
   lastYear,
   onChange,
   onChoose,
-}: YearBarProps): ReactElement => {
-  const step = (years: number): void => {
-    haptics.select();
-    onChange(year + years);
-  };
-  return (
-    <PeriodBar
-      title={String(year)}
-      testID="year-title"
-      choose={
-        onChoose && { label: TEXT.calendar.chooseYear, onPress: onChoose }
-      }
-      previous={{
-        label: TEXT.calendar.previousYear,
-        disabled: year <= yearOf(FIRST_MONTH),
-        onPress: () => step(-1),
-      }}
-      next={{
-        label: TEXT.calendar.nextYear,
-        disabled: year >= lastYear,
-        onPress: () => step(1),
-      }}
-    />
-  );
-};
+}: YearBarProps): ReactElement => (
+  <PeriodBar
+    title={String(year)}
+    testID="year-title"
+    choose={onChoose && { label: TEXT.calendar.chooseYear, onPress: onChoose }}
+    previous={{
+      label: TEXT.calendar.previousYear,
+      disabled: year <= yearOf(FIRST_MONTH),
+      onPress: () => onChange(year - 1),
+    }}
+    next={{
+      label: TEXT.calendar.nextYear,
+      disabled: year >= lastYear,
+      onPress: () => onChange(year + 1),
+    }}
+  />
+);

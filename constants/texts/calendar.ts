@@ -56,12 +56,11 @@ export const calendar = {
   chooseYear: "Choose a year",
   previousDay: "Previous day",
   nextDay: "Next day",
-  openDay: (date: string, figures: string): string =>
-    `Open ${date}: ${figures}`,
+  openDay: "Open day",
   noTraining: "No training",
-  bodyWeight: (amount: string): string => `Body weight ${amount}`,
+  bestRun: "Best run",
   lessVolume: "Less volume",
   moreVolume: "More",
-  heatLabel: (period: string, trainingDays: number): string =>
+  periodLabel: (period: string, trainingDays: number): string =>
     `${period}: ${counted(trainingDays, "training day")}`,
 };

@@ -2,11 +2,12 @@ import { type DateKey, type MonthKey, monthOf } from "../dates";
 import { between, type History, weighIns } from "../history";
 import { combineTotals } from "../set-math";
 import { isTrainingDay } from "../streaks";
-import { firstOf, lastOf } from "./months";
+import { FIRST_MONTH, firstOf, lastOf, yearOf } from "./months";
 
 export type PeriodSummary = {
   from: DateKey;
   to: DateKey;
+  days: History;
   trainingDays: number;
   sets: number;
   volumeKg: number;
@@ -27,6 +28,7 @@ export const summarizePeriod = (
   return {
     from,
     to,
+    days,
     trainingDays: days.filter(isTrainingDay).length,
     sets,
     volumeKg,
@@ -45,3 +47,33 @@ export const summarizeMonth = (
     firstOf(month),
     month < monthOf(today) ? lastOf(month) : today,
   );
+
+/** Days after today are left out. */
+export const summarizeYear = (
+  history: History,
+  year: number,
+  today: DateKey,
+): PeriodSummary =>
+  summarizePeriod(
+    history,
+    `${year}-01-01`,
+    year < yearOf(today) ? `${year}-12-31` : today,
+  );
+
+/** The years with training, and this one, newest first. */
+export const yearsToChoose = (history: History, today: DateKey): number[] => {
+  const years = between(history, firstOf(FIRST_MONTH), today)
+    .filter(isTrainingDay)
+    .map((day) => yearOf(day.date));
+  return [...new Set([...years, yearOf(today)])].reverse();
+};
+
+/** The day on which a year opens: its last with training, or else its last so far. */
+export const dayToFeature = (
+  history: History,
+  year: number,
+  today: DateKey,
+): DateKey => {
+  const { days, to } = summarizeYear(history, year, today);
+  return days.filter(isTrainingDay).at(-1)?.date ?? to;
+};
