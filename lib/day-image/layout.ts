@@ -1,0 +1,101 @@
+import {
+  type Canvas,
+  IMAGE_SIZES,
+  type ImageSizeId,
+  type ImageTheme,
+  MAX_IMAGE_HEIGHT,
+} from "@/constants/day-image";
+
+import { backdrop, dateLine, leadingFigure, slantOf } from "./band";
+import type { ImageContent } from "./content";
+import { exerciseList } from "./exercise-list";
+import { footer } from "./footer";
+import { marksOf, type ShapeMark, type TextMark } from "./pieces";
+import { type Setting, settingOf } from "./setting";
+import { byAir, LAST_STEP, STEPS, TALL_STEPS } from "./steps";
+import { streakRow } from "./streak-row";
+
+export type PictureSize = ImageSizeId | "tall";
+
+/** An image ready to draw, `IMAGE_WIDTH` wide: the shapes in order, then the texts. */
+export type Picture = {
+  height: number;
+  shapes: readonly ShapeMark[];
+  texts: readonly TextMark[];
+  hasEverySet: boolean;
+};
+
+/** iOS sizes a capture in points, and a multiple of this is whole at both of its densities. */
+const HEIGHT_STEP = 6;
+
+const TALL: Canvas = {
+  height: MAX_IMAGE_HEIGHT - (MAX_IMAGE_HEIGHT % HEIGHT_STEP),
+  top: 0,
+  bottom: 0,
+};
+
+const compose = (
+  setting: Setting,
+  size: PictureSize,
+  shown: number,
+): Picture | undefined => {
+  const { step, margin } = setting;
+  const canvas = size === "tall" ? TALL : IMAGE_SIZES[size];
+  const figureSize = byAir(step, 104, 190);
+  const padding = byAir(step, 14, 40);
+  const date = dateLine(setting);
+  const streak = streakRow(setting);
+  const foot = footer(setting);
+
+  // The frame at its least, with the list in the room that is left.
+  const dateTop = Math.max(canvas.top + 8, byAir(step, 28, 58));
+  const figureTop = dateTop + date.height;
+  const underFigure = Math.round(slantOf(setting) * 0.8);
+  const leastEdge =
+    figureTop + leadingFigure(setting, figureSize).height + underFigure;
+  const overList = byAir(step, 8, 16) + streak.height + padding;
+  const underList = foot.height + byAir(step, 20, 44) + canvas.bottom;
+  const room = canvas.height - leastEdge - overList - padding - underList;
+  const list = exerciseList(setting, shown, room);
+  if (!list) return undefined;
+
+  // The tall image gives spare height back. The others spend it, mostly on the band.
+  const unused = room - list.height;
+  const cut = size === "tall" ? unused - (unused % HEIGHT_STEP) : 0;
+  const height = canvas.height - Math.round(cut);
+  const spare = unused - cut;
+  const growth = Math.round(spare * 0.6);
+  const edge = leastEdge + growth;
+  const figure = leadingFigure(setting, figureSize + growth / 2);
+  const listTop = edge + overList;
+
+  return {
+    height,
+    hasEverySet: step.wording !== "summary",
+    ...marksOf([
+      ...backdrop(setting, { ...canvas, height }, edge),
+      [date, margin, dateTop],
+      [figure, margin, edge - underFigure - figure.height],
+      [streak, margin, listTop - padding - streak.height],
+      [list, margin, listTop + Math.floor((spare - growth) / 2)],
+      [foot, margin, height - underList],
+    ]),
+  };
+};
+
+/** Sets a day of at least one set in the most generous step that holds it. */
+export const layOutDay = (
+  content: ImageContent,
+  size: PictureSize,
+  theme: ImageTheme,
+): Picture => {
+  let shown = content.exercises.length;
+  let picture: Picture | undefined;
+  for (const step of size === "tall" ? TALL_STEPS : STEPS)
+    picture ??= compose(settingOf(content, theme, step), size, shown);
+
+  // Past even one line for each exercise, the last ones give way to a count.
+  const last = settingOf(content, theme, LAST_STEP);
+  while (!picture) picture = compose(last, size, --shown);
+  return picture;
+};
