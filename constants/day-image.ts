@@ -58,7 +58,7 @@ export type ImageThemeId = (typeof IMAGE_THEME_IDS)[number];
 export const IMAGE_THEMES: Record<ImageThemeId, ImageTheme> = {
   midnight: {
     band: PALETTES.dark.accentFill,
-    motif: "#00b9aa",
+    motif: "#00bdad",
     onBand: PALETTES.dark.onAccent,
     motifPath: LOGO.path,
     ground: PALETTES.dark.ground,

@@ -30,13 +30,13 @@ export const useDayPictures = (
   );
 
   return useMemo(() => {
-    const sized = layOutDay(content, size, IMAGE_THEMES[theme]);
+    const colors = IMAGE_THEMES[theme];
+    const sized = layOutDay(content, size, colors);
+    const tall = sized.hasEverySet ? sized : layOutDay(content, "tall", colors);
     return {
       description: describeImage(content),
       sized,
-      tall: sized.hasEverySet
-        ? undefined
-        : layOutDay(content, "tall", IMAGE_THEMES[theme]),
+      tall: tall.height > sized.height ? tall : undefined,
     };
   }, [content, size, theme]);
 };

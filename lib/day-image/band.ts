@@ -56,18 +56,23 @@ export const leadingFigure = (
   };
 };
 
-/** The band with its motif, and the ground over it from `edge` down. A story ends in a second band. */
+/** The band down to `edge`, the streak's shelf down to `shelf`, then the ground. A story ends in a second band. */
 export const backdrop = (
   setting: Setting,
   { height, bottom }: Canvas,
   edge: number,
+  shelf: number,
 ): Placed[] => {
   const { theme } = setting;
   const slant = slantOf(setting);
   const size = Math.min(edge * 1.5, 900);
   const [left, right] =
     bottom > 0 ? [height - bottom + slant, height - bottom] : [height, height];
-  const ground = `M0 ${edge}L${IMAGE_WIDTH} ${edge - slant}V${right}L0 ${left}Z`;
+  const surface = (path: string, color: string): Placed => [
+    shape(path, IMAGE_WIDTH, height, color),
+    0,
+    0,
+  ];
   return [
     [rectangle(IMAGE_WIDTH, height, theme.band), 0, 0],
     [
@@ -75,6 +80,10 @@ export const backdrop = (
       IMAGE_WIDTH - size * 0.82,
       (edge - slant - size) / 2,
     ],
-    [shape(ground, IMAGE_WIDTH, height, theme.ground), 0, 0],
+    surface(
+      `M0 ${edge}L${IMAGE_WIDTH} ${edge - slant}V${shelf + slant}H0Z`,
+      theme.chip,
+    ),
+    surface(`M0 ${shelf}H${IMAGE_WIDTH}V${right}L0 ${left}Z`, theme.ground),
   ];
 };

@@ -1,11 +1,23 @@
 import type { ExerciseContent } from "./content";
 import { bodyPartBadge, label } from "./marks";
-import { column, flow, type Piece, row, spread } from "./pieces";
-import { recordBadge, setLabels } from "./set-labels";
+import { atLeast, column, flow, type Piece, row, spread } from "./pieces";
+import { recordBadge } from "./record-badge";
+import { setLabels } from "./set-labels";
 import type { Setting } from "./setting";
-import { wrapText } from "./text-width";
+import { isMeasuredClosely, wrapText } from "./text-width";
 
 const SPACE = 16;
+const CELLS = 5;
+const CELL_GAP = 24;
+
+/** Lines sets up from one exercise to the next, unless that takes another line. */
+const table = (pieces: (Piece | undefined)[], width: number): Piece => {
+  const cell = Math.floor((width + CELL_GAP) / CELLS) - CELL_GAP;
+  const cells = pieces.map((piece) => piece && atLeast(cell, piece));
+  const aligned = flow(cells, width, CELL_GAP, 2);
+  const packed = flow(pieces, width, CELL_GAP, 2);
+  return aligned.height > packed.height ? packed : aligned;
+};
 
 /** One exercise. It comes out wider than `width` if a single set is too wide for this step. */
 export const exerciseBlock = (
@@ -41,10 +53,14 @@ export const exerciseBlock = (
 
   // The record follows the name where there is room, and otherwise the sets.
   const named = row([name, record], SPACE);
-  const [title, details] =
-    named.width <= nameRoom ? [named, sets] : [name, [...sets, record]];
+  const besideName = named.width <= nameRoom;
+  const details = besideName ? sets : [...sets, record];
   const under =
-    look === "chips" ? flow(details, room, 10, 10) : flow(details, room, 26, 2);
+    look === "chips" ? flow(details, room, 14, 10) : table(details, room);
+  let title = besideName ? named : name;
+  if (besideName && look !== "line" && !isMeasuredClosely(exercise.name))
+    title = spread([name, record], nameRoom);
+
   const body =
     look === "line" && title.width + SPACE + under.width <= room
       ? spread([title, under], room)

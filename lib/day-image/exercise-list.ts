@@ -3,7 +3,7 @@ import { max, range, sum } from "d3-array";
 import { TEXT } from "@/constants/texts";
 
 import { exerciseBlock } from "./exercise-block";
-import { label, rectangle } from "./marks";
+import { label, LINE_HEIGHT, rectangle } from "./marks";
 import type { Piece, Placed } from "./pieces";
 import type { Setting } from "./setting";
 
@@ -27,7 +27,10 @@ export const exerciseList = (
 
   // Spares a long day the setting of steps that cannot fit.
   const leastRows = Math.ceil(shown / step.columns);
-  if (leastRows * (step.badgeSize + step.gap) - step.gap > maxHeight) return;
+  const lines =
+    step.look === "line" ? step.nameSize : step.nameSize + step.setSize;
+  const leastHeight = lines * LINE_HEIGHT + step.gap;
+  if (leastRows * leastHeight - step.gap > maxHeight) return;
 
   const blocks = content.exercises
     .slice(0, shown)

@@ -11,8 +11,9 @@ import { byAir } from "./steps";
 
 const GATE = 5;
 const GATE_WIDTH = 40;
-const GATE_GAP = 9;
-const SPACE = 14;
+const GATE_GAP = 12;
+/** More strokes than this read as a pattern, not a count. */
+const MAX_TALLY = 40;
 
 /** Up to four strokes, and a fifth across them. */
 const gate = (strokes: number, color: string): Piece => {
@@ -26,7 +27,7 @@ const gate = (strokes: number, color: string): Piece => {
     : shape(uprights + across, GATE_WIDTH, 32, color);
 };
 
-/** The day's sets, chalked up as a tally where there is room for one, and the Setchalk mark. */
+/** The day's sets, chalked up as a tally, and the Setchalk mark. */
 export const footer = ({ content, step, theme, width }: Setting): Piece => {
   const { sets } = content;
   const size = byAir(step, MIN_TEXT_SIZE, 30);
@@ -38,10 +39,9 @@ export const footer = ({ content, step, theme, width }: Setting): Piece => {
     ],
     10,
   );
-  const tally = row(
-    range(sets, 0, -GATE).map((left) => gate(left, theme.muted)),
-    GATE_GAP,
-  );
-  const fits = tally.width + count.width + mark.width + 3 * SPACE <= width;
-  return spread([fits ? row([tally, count], SPACE) : count, mark], width);
+  const gates =
+    sets > MAX_TALLY
+      ? []
+      : range(sets, 0, -GATE).map((left) => gate(left, theme.muted));
+  return spread([row([...gates, count], GATE_GAP), mark], width);
 };

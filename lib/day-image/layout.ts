@@ -41,8 +41,8 @@ const compose = (
 ): Picture | undefined => {
   const { step, margin } = setting;
   const canvas = size === "tall" ? TALL : IMAGE_SIZES[size];
-  const figureSize = byAir(step, 104, 190);
-  const padding = byAir(step, 14, 40);
+  const figureSize = byAir(step, 104, 180);
+  const padding = byAir(step, 14, 38);
   const date = dateLine(setting);
   const streak = streakRow(setting);
   const foot = footer(setting);
@@ -53,7 +53,9 @@ const compose = (
   const underFigure = Math.round(slantOf(setting) * 0.8);
   const leastEdge =
     figureTop + leadingFigure(setting, figureSize).height + underFigure;
-  const overList = byAir(step, 8, 16) + streak.height + padding;
+  const overStreak = byAir(step, 4, 8);
+  const shelf = overStreak + streak.height + byAir(step, 10, 26);
+  const overList = shelf + padding;
   const underList = foot.height + byAir(step, 20, 44) + canvas.bottom;
   const room = canvas.height - leastEdge - overList - padding - underList;
   const list = exerciseList(setting, shown, room);
@@ -67,17 +69,17 @@ const compose = (
   const growth = Math.round(spare * 0.6);
   const edge = leastEdge + growth;
   const figure = leadingFigure(setting, figureSize + growth / 2);
-  const listTop = edge + overList;
+  const listTop = edge + overList + Math.floor((spare - growth) / 2);
 
   return {
     height,
     hasEverySet: step.wording !== "summary",
     ...marksOf([
-      ...backdrop(setting, { ...canvas, height }, edge),
+      ...backdrop(setting, { ...canvas, height }, edge, edge + shelf),
       [date, margin, dateTop],
       [figure, margin, edge - underFigure - figure.height],
-      [streak, margin, listTop - padding - streak.height],
-      [list, margin, listTop + Math.floor((spare - growth) / 2)],
+      [streak, margin, edge + overStreak],
+      [list, margin, listTop],
       [foot, margin, height - underList],
     ]),
   };

@@ -31,6 +31,13 @@ const present = (pieces: Pieces): Piece[] =>
 const largest = (pieces: readonly Piece[], side: "width" | "height"): number =>
   max(pieces, (piece) => piece[side]) ?? 0;
 
+/** Pads a piece on its right. */
+export const atLeast = (width: number, piece: Piece): Piece => ({
+  width: Math.max(width, piece.width),
+  height: piece.height,
+  parts: [[piece, 0, 0]],
+});
+
 /** Side by side, centred on one line. */
 export const row = (pieces: Pieces, gap: number): Piece => {
   const all = present(pieces);

@@ -49,16 +49,15 @@ const plain = (nameSize: number, gap: number, air: number): Step => ({
   air,
 });
 
-const line = (gap: number, air: number): Step => ({
-  ...plain(MIN_TEXT_SIZE, gap, air),
-  look: "line",
-  wording: "summary",
-  badgeSize: 32,
-});
-
 const paired = (step: Step): Step => ({ ...step, columns: 2 });
 const short = (step: Step): Step => ({ ...step, wording: "short" });
-const summary = (step: Step): Step => ({ ...paired(step), wording: "summary" });
+const summary = (step: Step): Step => ({ ...step, wording: "summary" });
+
+const line = (nameSize: number, gap: number, air: number): Step => ({
+  ...summary(plain(nameSize, gap, air)),
+  look: "line",
+  badgeSize: Math.round(nameSize * 1.2 + gap / 4),
+});
 
 const ROOMY = plain(30, 24, 0.4);
 const SNUG = plain(28, 18, 0.15);
@@ -75,16 +74,16 @@ const CROWDED = [
   short(paired(TIGHT)),
 ];
 
-export const LAST_STEP = line(2, 0);
+export const LAST_STEP = line(MIN_TEXT_SIZE, 2, 0);
 
 /** From the most generous to the tightest. The first that fits is used. */
 export const STEPS: readonly Step[] = [
-  poster(80, 168),
-  poster(72, 136),
-  poster(68, 104),
-  poster(60, 84),
-  chips(56, 44, 1),
-  chips(48, 38, 1),
+  poster(80, 148),
+  poster(72, 120),
+  poster(68, 96),
+  poster(60, 80),
+  chips(54, 38, 1),
+  chips(48, 36, 1),
   chips(44, 34, 1),
   chips(40, 30, 0.9),
   chips(38, 28, 0.7),
@@ -92,17 +91,17 @@ export const STEPS: readonly Step[] = [
   chips(34, MIN_TEXT_SIZE, 0.4),
   chips(32, MIN_TEXT_SIZE, 0.15),
   ...CROWDED,
-  summary(ROOMY),
-  summary(SNUG),
-  summary(TIGHT),
-  line(14, 0.4),
-  line(10, 0.15),
+  summary(chips(40, 30, 0.9)),
+  line(32, 26, 0.5),
+  line(28, 18, 0.15),
+  line(MIN_TEXT_SIZE, 14, 0.1),
+  summary(paired(TIGHT)),
   LAST_STEP,
 ];
 
 /** The tall image has room to spare, so it starts at a size that reads well and keeps it short. */
 export const TALL_STEPS: readonly Step[] = [
-  chips(36, MIN_TEXT_SIZE, 1),
+  plain(30, 20, 0.7),
   ...STEPS.slice(STEPS.indexOf(ROOMY)),
 ];
 

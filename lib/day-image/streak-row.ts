@@ -13,11 +13,11 @@ const weekDay = (
 ): Piece => {
   const size = byAir(step, 44, 50);
   const face = layered(
-    disc(size, trained ? theme.accent : theme.chip),
+    disc(size, trained ? theme.accent : theme.ground),
     label(initial, "bold", MIN_TEXT_SIZE, trained ? theme.ground : theme.muted),
   );
   return current
-    ? layered(disc(size + 14, theme.accent), disc(size + 8, theme.ground), face)
+    ? layered(disc(size + 14, theme.accent), disc(size + 8, theme.chip), face)
     : face;
 };
 
@@ -27,7 +27,7 @@ export const streakRow = (setting: Setting): Piece => {
   const stat = (value: string, caption: string, align?: "right"): Piece =>
     column(
       [
-        label(value, "heavy", byAir(step, 34, 46), theme.accent),
+        label(value, "heavy", byAir(step, 32, 44), theme.accent),
         label(caption, "regular", MIN_TEXT_SIZE, theme.muted),
       ],
       0,

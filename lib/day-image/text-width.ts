@@ -35,10 +35,14 @@ export const textWidth = (text: string, { font, size }: Type): number => {
   return Math.ceil((width * size) / 1000);
 };
 
-/** Where a line may break, best first: after a word, after a whole letter, flag or emoji, anywhere. */
+/** For other text the bound can be far too wide, which leaves a gap before whatever follows it. */
+export const isMeasuredClosely = (text: string): boolean =>
+  /^[ -\u017e\u0400-\u045f]*$/.test(text);
+
+/** Where a line may break, best first: after a word; after a whole letter, flag or emoji and its closing punctuation; anywhere. */
 const BREAKS = [
   /[^ ]+ *| +/g,
-  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^])*/gu,
+  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\p{M}）」】、。ー\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^])*/gu,
   /[^]/gu,
 ];
 
