@@ -71,7 +71,7 @@ export const Field = ({
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const calm = focused ? colors.accent : colors.outline;
-  const maxScale = figureSize ? 1.15 : MAX_SCALE;
+  const maxScale = figureSize ? 1 : MAX_SCALE;
 
   return (
     <View style={[styles.field, style]}>

@@ -63,9 +63,11 @@ const styles = StyleSheet.create({
     minHeight: 64,
     flexDirection: "row",
     alignItems: "center",
-    gap: GAP,
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: GAP,
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  when: { flex: 1, gap: 2 },
+  when: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });
