@@ -17,6 +17,7 @@ import { stopSync } from "@/hooks/use-sync-store";
 import { USER } from "../support/memory-device";
 
 jest.mock("expo-crypto", () => jest.requireActual("../support/node-crypto"));
+jest.mock("expo-media-library", () => ({}));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   notificationAsync: jest.fn(async () => {}),
