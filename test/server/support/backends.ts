@@ -14,7 +14,7 @@ import { onCleanUp, scratchFolder } from "./scratch";
 export const describeWithPostgres = (name: string, tests: () => void) => {
   if (HAS_POSTGRES) return describe(name, tests);
   const notice = `PostgreSQL is not installed, so "${name}" was left out.`;
-  if (process.env.CI === "true") throw new Error(notice);
+  if (process.env.CI) throw new Error(notice);
   process.stderr.write(`${notice}\n`);
   describe.skip(name, tests);
 };
