@@ -26,6 +26,7 @@ type PictureStageProps = {
 
 const BORDER = 1;
 const PADDING = 4;
+const MIN_HEIGHT = 160;
 
 /** Shows the picture as large as the free space allows. The view that is captured is this same one, unscaled. */
 export const PictureStage = ({
@@ -38,12 +39,12 @@ export const PictureStage = ({
   const { colors } = useTheme();
   const [space, setSpace] = useState<LayoutRectangle>();
   const ratio = picture.height / IMAGE_WIDTH;
-  const width = space
-    ? Math.min(
-        space.width - 2 * (GUTTER + BORDER),
-        scrolls ? Infinity : (space.height - 2 * (PADDING + BORDER)) / ratio,
-      )
-    : 0;
+  const { width: across = 0, height: down = 0 } = space ?? {};
+  const height = Math.max(MIN_HEIGHT, down - 2 * (PADDING + BORDER));
+  const width = Math.min(
+    across - 2 * (GUTTER + BORDER),
+    scrolls ? Infinity : height / ratio,
+  );
 
   return (
     <ScrollView

@@ -9,9 +9,10 @@ import { textWidth } from "./text-width";
 
 const UNIT_SCALE = 0.36;
 const FIGURE_GAP = 18;
+const SEAM = 8;
 
 /** How far the band's edge climbs from left to right, as the barbell in the mark does. */
-export const slantOf = ({ step }: Setting): number => byAir(step, 26, 56);
+export const slantOf = ({ step }: Setting): number => byAir(step, 22, 50);
 
 export const dateLine = ({ content, step, theme }: Setting): Piece =>
   label(
@@ -66,24 +67,31 @@ export const backdrop = (
   const { theme } = setting;
   const slant = slantOf(setting);
   const size = Math.min(edge * 1.5, 900);
-  const [left, right] =
-    bottom > 0 ? [height - bottom + slant, height - bottom] : [height, height];
-  const surface = (path: string, color: string): Placed => [
-    shape(path, IMAGE_WIDTH, height, color),
-    0,
-    0,
-  ];
+  const top = edge - slant;
+  const ground = height - bottom - shelf;
+  /** Full width, with its top and bottom edges dropping by these amounts towards the left. */
+  const slab = (
+    depth: number,
+    topDrop: number,
+    bottomDrop: number,
+    color: string,
+  ): Piece =>
+    shape(
+      `M0 ${topDrop}L${IMAGE_WIDTH} 0V${depth}L0 ${depth + bottomDrop}Z`,
+      IMAGE_WIDTH,
+      depth,
+      color,
+    );
+
   return [
-    [rectangle(IMAGE_WIDTH, height, theme.band), 0, 0],
+    [rectangle(IMAGE_WIDTH, bottom > 0 ? height : shelf, theme.band), 0, 0],
     [
       icon(theme.motifPath, size, theme.motif),
       IMAGE_WIDTH - size * 0.82,
-      (edge - slant - size) / 2,
+      (top - size) / 2,
     ],
-    surface(
-      `M0 ${edge}L${IMAGE_WIDTH} ${edge - slant}V${shelf + slant}H0Z`,
-      theme.chip,
-    ),
-    surface(`M0 ${shelf}H${IMAGE_WIDTH}V${right}L0 ${left}Z`, theme.ground),
+    // The shelf runs on under the ground, so that no seam shows in a scaled preview.
+    [slab(shelf - top + SEAM, slant, 0, theme.chip), 0, top],
+    [slab(ground, 0, slant, theme.ground), 0, shelf],
   ];
 };

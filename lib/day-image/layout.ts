@@ -50,7 +50,7 @@ const compose = (
   // The frame at its least, with the list in the room that is left.
   const dateTop = Math.max(canvas.top + 8, byAir(step, 28, 58));
   const figureTop = dateTop + date.height;
-  const underFigure = Math.round(slantOf(setting) * 0.8);
+  const underFigure = slantOf(setting);
   const leastEdge =
     figureTop + leadingFigure(setting, figureSize).height + underFigure;
   const overStreak = byAir(step, 4, 8);
@@ -85,19 +85,31 @@ const compose = (
   };
 };
 
+/** Past even one line for each exercise, the last ones give way to a count. Halving finds how many stay. */
+const mostThatFit = (setting: Setting, size: PictureSize): Picture => {
+  let picture: Picture | undefined;
+  let fitting = -1;
+  let tooMany = setting.content.exercises.length;
+  while (tooMany - fitting > 1) {
+    const shown = Math.floor((fitting + tooMany) / 2);
+    const tried = compose(setting, size, shown);
+    if (tried) [picture, fitting] = [tried, shown];
+    else tooMany = shown;
+  }
+  if (!picture) throw new Error("The image has no room for its list");
+  return picture;
+};
+
 /** Sets a day of at least one set in the most generous step that holds it. */
 export const layOutDay = (
   content: ImageContent,
   size: PictureSize,
   theme: ImageTheme,
 ): Picture => {
-  let shown = content.exercises.length;
-  let picture: Picture | undefined;
-  for (const step of size === "tall" ? TALL_STEPS : STEPS)
-    picture ??= compose(settingOf(content, theme, step), size, shown);
-
-  // Past even one line for each exercise, the last ones give way to a count.
-  const last = settingOf(content, theme, LAST_STEP);
-  while (!picture) picture = compose(last, size, --shown);
-  return picture;
+  for (const step of size === "tall" ? TALL_STEPS : STEPS) {
+    const setting = settingOf(content, theme, step);
+    const picture = compose(setting, size, content.exercises.length);
+    if (picture) return picture;
+  }
+  return mostThatFit(settingOf(content, theme, LAST_STEP), size);
 };
