@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import {
-  KeyboardAvoidingView,
   ScrollView,
   type ScrollViewProps,
   StyleSheet,
@@ -9,6 +8,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER, MAX_CONTENT_WIDTH } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useTabBarClearance } from "@/hooks/use-tab-bar-clearance";
 import { useTheme } from "@/hooks/use-theme";
 
@@ -20,14 +20,11 @@ type ScreenProps = { children: ReactNode };
 export const Screen = ({ children }: ScreenProps): ReactElement => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottom = useTabBarClearance() > 0 ? 0 : insets.bottom;
+  const covered = useBottomInset();
+  const bottom = useTabBarClearance() > 0 ? 0 : covered;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[styles.screen, { backgroundColor: colors.ground }]}
-    >
+    <View style={[styles.screen, { backgroundColor: colors.ground }]}>
       <View
         style={[
           styles.column,
@@ -36,7 +33,7 @@ export const Screen = ({ children }: ScreenProps): ReactElement => {
       >
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

@@ -70,14 +70,7 @@ const UndoToast = ({ message, onUndo }: UndoToastProps): ReactElement => {
   );
 };
 
-/** Saves a deletion, and offers to take it back. */
-export const deleteWithUndo = async (
-  message: string,
-  deletion: Edit,
-  undo: Edit,
-): Promise<boolean> => {
-  if (!(await saveEdit(deletion, haptics.bump))) return false;
-
+const offerUndo = (message: string, undo: Edit): void => {
   const onUndo = (): void => {
     toast.dismiss(id);
     void saveEdit(undo);
@@ -85,7 +78,19 @@ export const deleteWithUndo = async (
   const id = toast.custom(<UndoToast message={message} onUndo={onUndo} />, {
     duration: UNDO_MS,
   });
-  return true;
+};
+
+/** Saves a deletion, and offers to take it back. */
+export const deleteWithUndo = async (
+  message: string,
+  deletion: Edit,
+  undo: Edit,
+): Promise<boolean> => {
+  const deleted = await saveEdit(deletion, haptics.bump);
+  // The toast waits for the frame that shows the deletion.
+  if (deleted)
+    requestAnimationFrame(() => setTimeout(() => offerUndo(message, undo)));
+  return deleted;
 };
 
 const styles = StyleSheet.create({

@@ -16,8 +16,10 @@ export const saveEdit = async (
   try {
     await recordStore().apply(edit);
   } catch (error) {
+    // At the top, where no keyboard can hide it.
     toast.error(
       error instanceof EditRefused ? error.message : TEXT.common.saveFailed,
+      { position: "top-center" },
     );
     return false;
   }

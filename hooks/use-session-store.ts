@@ -1,3 +1,4 @@
+import { toast } from "sonner-native";
 import { create } from "zustand";
 
 import {
@@ -37,6 +38,8 @@ const leave = async (
   ending?: Ending,
 ): Promise<void> => {
   stopSync();
+  // An Undo must not outlive its user's session.
+  toast.dismiss();
   try {
     await closeLogbook(shouldErase);
   } finally {

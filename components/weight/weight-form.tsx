@@ -52,7 +52,10 @@ export const WeightForm = ({
   const latest = openedOn > today ? openedOn : today;
   const dateError = readDate(date, latest).error;
   const { value: weightKg, error } = readBodyWeight(input, unit);
-  const replaced = (edited ? date !== openedOn : typed) ? existing : undefined;
+  const overwrites = edited
+    ? date !== openedOn
+    : existing?.weightKg !== weightKg;
+  const replaced = overwrites ? existing : undefined;
   const entry =
     weightKg === undefined || dateError ? undefined : { date, weightKg };
 

@@ -94,7 +94,8 @@ test("a day refuses its 1001st set and keeps the rest", async () => {
 
 test("past sessions and recent exercises come newest first", async () => {
   for (const day of [1, 2, 3, 4, 5, 6]) await logSets(store, `2026-05-0${day}`);
-  await logSets(store, "2026-05-06", { exerciseId: "lib-squat" });
+  for (const exerciseId of ["lib-squat", "lib-deadlift", "lib-squat"])
+    await logSets(store, "2026-05-06", { exerciseId });
   const { history, catalog } = store.logbook();
 
   expect(
@@ -102,6 +103,7 @@ test("past sessions and recent exercises come newest first", async () => {
   ).toEqual(["2026-05-04", "2026-05-03", "2026-05-02"]);
   expect(recentExercises(history, catalog, 5).map(({ name }) => name)).toEqual([
     "Squat",
+    "Deadlift",
     "Bench Press",
   ]);
 });

@@ -10,6 +10,7 @@ export type DaySummary = Unsent & {
   date: DateKey;
   /** Of all exercises. A training day has `totals.sets > 0`. */
   totals: Totals;
+  /** The one trained last is at the end. */
   exercises: readonly ExerciseTotals[];
   bodyWeightKg: number | null;
 };
@@ -18,7 +19,6 @@ export const summarizeDay = (
   date: DateKey,
   docs: readonly StoredDoc[],
 ): DaySummary => {
-  // Creation order keeps the sums identical on every device, and the exercise begun last at the end.
   const sets = liveDocsOf(docs, "sets").sort(
     (a, b) =>
       compareText(a.createdAt, b.createdAt) ||
@@ -26,9 +26,9 @@ export const summarizeDay = (
       compareText(a.id, b.id),
   );
   const exercises = Array.from(
-    groupBy(sets, (set) => set.exerciseId),
+    groupBy(sets.reverse(), (set) => set.exerciseId),
     ([exerciseId, lifts]) => ({ exerciseId, ...totalsOf(lifts) }),
-  );
+  ).reverse();
   return {
     date,
     totals: combineTotals(exercises),

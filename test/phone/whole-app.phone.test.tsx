@@ -8,7 +8,7 @@ import {
   waitFor,
 } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter, Platform, StyleSheet } from "react-native";
 
 import { Root } from "@/app/root";
 import { useSessionStore } from "@/hooks/use-session-store";
@@ -135,6 +135,29 @@ test("a weight is logged on the date chosen in the system's picker", async () =>
 
   await press("Save");
   await expectText("weight-row", /1 May 2026.*72\.4 kg/);
+});
+
+test("Set Entry clears a keyboard that was opened for the search", async () => {
+  const keyboard = (event: string) =>
+    act(async () =>
+      DeviceEventEmitter.emit(event, { endCoordinates: { height: 290 } }),
+    );
+  const spaceUnderSave = () => {
+    let most = 0;
+    for (let view = screen.getByLabelText("Save"); view; view = view.parent)
+      most = Math.max(
+        most,
+        StyleSheet.flatten(view.props.style)?.paddingBottom ?? 0,
+      );
+    return most;
+  };
+
+  await press("Log today", "Add exercise");
+  await keyboard("keyboardDidShow");
+  await press("Bench Press");
+  expect(spaceUnderSave()).toBe(290);
+  await keyboard("keyboardDidHide");
+  expect(spaceUnderSave()).toBeLessThan(20);
 });
 
 if (Platform.OS === "android") {
