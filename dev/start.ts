@@ -14,8 +14,9 @@ runCommand(async () => {
     host: process.env.HOST || "0.0.0.0",
     port,
   });
+  const url = `http://localhost:${port}`;
   console.table(TEST_LOGINS);
-  console.log(`Switches for delay and failure: http://localhost:${port}`);
-  await runApp(port);
+  console.log(`Switches for delay and failure: ${url}`);
+  await runApp(url);
   await standIn.close();
 });

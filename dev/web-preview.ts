@@ -3,6 +3,7 @@
 //
 //   await buildPreview();
 //   const { url, apiUrl, stop } = await startPreview();
+import type { ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { mkdtemp, rm } from "node:fs/promises";
@@ -10,13 +11,14 @@ import { createServer, request as httpRequest } from "node:http";
 import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import getPort from "get-port";
 import sirv from "sirv";
 
 import { runExpo } from "@/scripts/expo-cli";
-import { ROOT, stopProcess } from "@/scripts/processes";
-import { buildServer, startServer } from "@/scripts/server-process";
+import { isRunning, ROOT, stopProcess } from "@/scripts/processes";
+import { buildServer, spawnServer } from "@/scripts/server-process";
 
 export type Preview = {
   url: string;
@@ -64,6 +66,18 @@ export const serveWebBuild = async (apiUrl: string): Promise<Preview> => {
   };
 };
 
+const waitUntilUp = async (
+  server: ChildProcess,
+  apiUrl: string,
+): Promise<void> => {
+  while (isRunning(server)) {
+    const health = await fetch(`${apiUrl}/health`).catch(() => null);
+    if (health?.ok) return;
+    await sleep(100);
+  }
+  throw new Error("The server stopped as it started.");
+};
+
 /** Serves the web build against the real server, on an empty throwaway database. */
 export const startPreview = async (): Promise<
   Preview & { dataDir: string }
@@ -71,7 +85,8 @@ export const startPreview = async (): Promise<
   const dataDir = await mkdtemp(path.join(tmpdir(), "setchalk-"));
   const port = await getPort({ host: "127.0.0.1" });
   const apiUrl = `http://127.0.0.1:${port}`;
-  const server = await startServer(port, {
+  const server = spawnServer({
+    PORT: String(port),
     HOST: "127.0.0.1",
     DATA_DIR: dataDir,
     PUBLIC_URL: apiUrl,
@@ -79,6 +94,7 @@ export const startPreview = async (): Promise<
     DATABASE_URL: undefined,
     SMTP_URL: undefined,
   });
+  await waitUntilUp(server, apiUrl);
   const web = await serveWebBuild(apiUrl);
 
   return {
