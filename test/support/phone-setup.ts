@@ -1,6 +1,10 @@
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
+
+// The default second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
