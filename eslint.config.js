@@ -50,8 +50,11 @@ module.exports = defineConfig([
   expo,
   {
     settings: { "import/resolver": { typescript: true } },
-    // Many libraries document `Default.method()` and export the method too.
-    rules: { "import/no-named-as-default-member": "off" },
+    // Many libraries document a default import and export the same by name too.
+    rules: {
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
   },
   {
     files: ["**/*.js"],
