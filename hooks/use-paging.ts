@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from "react";
+import { startTransition, useCallback, useEffect, useMemo } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import {
   cancelAnimation,
@@ -44,6 +44,7 @@ export const usePaging = ({
   const position = useSharedValue(page);
   const target = useSharedValue(page);
   const grabbedAt = useSharedValue(page);
+  const touchedX = useSharedValue(0);
   const swiping = useSharedValue(false);
 
   useEffect(() => {
@@ -56,7 +57,7 @@ export const usePaging = ({
 
   const swipe = useMemo(() => {
     const finish = (from: number, to: number): void => {
-      if (to !== from) onTurn(to);
+      if (to !== from) startTransition(() => onTurn(to));
       // A browser follows a mouse drag with a click, which is still part of the swipe.
       setTimeout(() => swiping.set(false));
     };
@@ -64,6 +65,7 @@ export const usePaging = ({
     return Gesture.Pan()
       .activeOffsetX([-10, 10])
       .failOffsetY([-16, 16])
+      .onBegin(({ absoluteX }) => touchedX.set(absoluteX))
       .onStart(() => {
         cancelAnimation(position);
         grabbedAt.set(position.get());
@@ -74,17 +76,19 @@ export const usePaging = ({
         const allowed = clamp(pulled, 0, last);
         position.set(allowed + (pulled - allowed) * RESISTANCE);
       })
-      .onEnd(({ translationX, velocityX }, released) => {
-        const thrown = -(translationX + velocityX * COAST_SECONDS) / width;
-        const turns = released && Math.abs(thrown) > TURN_AT;
-        const step = turns ? Math.sign(thrown) : 0;
+      .onEnd(({ absoluteX, velocityX }, released) => {
+        // The translation leaves out the first move, which is most of a quick flick.
+        const travel = absoluteX - touchedX.get();
+        const thrown = -(travel + velocityX * COAST_SECONDS) / width;
+        const way = -Math.sign(travel);
+        const step = released && thrown * way > TURN_AT ? way : 0;
         const from = target.get();
         const to = clamp(from + step, 0, last);
         target.set(to);
         position.set(withTiming(to, SLIDE));
         scheduleOnRN(finish, from, to);
       });
-  }, [last, width, onTurn, position, target, grabbedAt, swiping]);
+  }, [last, width, onTurn, position, target, grabbedAt, touchedX, swiping]);
 
   const isSwiping = useCallback(() => swiping.get(), [swiping]);
   return { position, swipe, isSwiping };

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TEXT } from "@/constants/texts";
 import type { WeekStart } from "@/contract/records";
@@ -10,7 +10,7 @@ import type { History } from "@/lib/history";
 
 import { Tap } from "../tap";
 import { DayFace } from "./day-face";
-import { GRID_HEIGHT, GRID_MARGIN, gridMetrics } from "./grid-metrics";
+import { GRID_MARGIN, gridMetrics } from "./grid-metrics";
 import { StreakBands } from "./streak-bands";
 
 type MonthGridProps = {
@@ -37,23 +37,25 @@ export const MonthGrid = memo(function MonthGrid({
     () => layOutMonth(history, month, weekStart, today),
     [history, month, weekStart, today],
   );
-  const { cellWidth, ringSize } = gridMetrics(width);
-  const rowHeight = Math.floor(GRID_HEIGHT / rows);
+  const { height, cellWidth, ringSize } = gridMetrics(width);
+  const rowHeight = Math.floor(height / rows);
 
   return (
-    <>
+    <View aria-hidden={!inView}>
       <StreakBands bands={bands} width={width} rowHeight={rowHeight} />
       {days.map(({ date, row, column, trained, weighed }) => (
         <Tap
           key={date}
-          {...(inView && {
-            testID: `day-${date}`,
-            "aria-label": TEXT.calendar.dayLabel(
-              formatDate(date, "full"),
-              trained,
-              weighed,
-            ),
-          })}
+          {...(inView
+            ? {
+                testID: `day-${date}`,
+                "aria-label": TEXT.calendar.dayLabel(
+                  formatDate(date, "full"),
+                  trained,
+                  weighed,
+                ),
+              }
+            : { tabIndex: -1 })}
           {...(date === today && {
             "aria-current": "date",
             accessibilityHint: TEXT.common.today,
@@ -80,7 +82,7 @@ export const MonthGrid = memo(function MonthGrid({
           />
         </Tap>
       ))}
-    </>
+    </View>
   );
 });
 

@@ -19,7 +19,7 @@ import { FIRST_MONTH, monthNumber, shiftMonth } from "@/lib/calendar/months";
 import type { DateKey, MonthKey } from "@/lib/dates";
 import type { History } from "@/lib/history";
 
-import { GRID_HEIGHT } from "./grid-metrics";
+import { gridMetrics } from "./grid-metrics";
 import { MonthGrid } from "./month-grid";
 
 export type MonthPagerProps = {
@@ -35,7 +35,6 @@ type PageProps = {
   page: number;
   position: SharedValue<number>;
   width: number;
-  hidden: boolean;
   children: ReactNode;
 };
 
@@ -44,22 +43,13 @@ const pageOf = (month: MonthKey): number =>
 
 const monthOn = (page: number): MonthKey => shiftMonth(FIRST_MONTH, page);
 
-const Page = ({
-  page,
-  position,
-  width,
-  hidden,
-  children,
-}: PageProps): ReactElement => {
+const Page = ({ page, position, width, children }: PageProps): ReactElement => {
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: (page - position.get()) * width }],
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, slide]}>
-      {/* `inert` keeps a browser's keyboard out. */}
-      <View aria-hidden={hidden} {...{ inert: hidden }}>
-        {children}
-      </View>
+      {children}
     </Animated.View>
   );
 };
@@ -98,15 +88,12 @@ export const MonthPager = ({
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View testID="month-pager" style={styles.window}>
+      <View
+        testID="month-pager"
+        style={[styles.window, { height: gridMetrics(width).height }]}
+      >
         {pages.map((each) => (
-          <Page
-            key={each}
-            page={each}
-            position={position}
-            width={width}
-            hidden={each !== page}
-          >
+          <Page key={each} page={each} position={position} width={width}>
             <MonthGrid
               {...grid}
               month={monthOn(each)}
@@ -122,5 +109,5 @@ export const MonthPager = ({
 };
 
 const styles = StyleSheet.create({
-  window: { height: GRID_HEIGHT, overflow: "hidden" },
+  window: { overflow: "hidden" },
 });

@@ -37,14 +37,27 @@ export const RunRow = ({
       onPress={onPress}
     >
       <View style={styles.words}>
-        <Text variant="strong">{days}</Text>
-        {run.length === longest && (
-          <Icon name="trophy" tone="accent" size={16} />
-        )}
-        {ongoing && <Pill label={TEXT.calendar.ongoing} />}
-        <Text variant="caption" tone="muted" style={styles.dates}>
-          {dates}
-        </Text>
+        <View style={styles.group}>
+          <Text variant="strong" maxScale={1.6}>
+            {days}
+          </Text>
+          {run.length === longest && (
+            <Icon name="trophy" tone="accent" size={16} />
+          )}
+          {ongoing && <Pill label={TEXT.calendar.ongoing} maxScale={1.3} />}
+        </View>
+        <View style={styles.group}>
+          {" "}
+          <Text
+            variant="caption"
+            tone="muted"
+            maxScale={1.4}
+            style={styles.dates}
+          >
+            {dates}
+          </Text>
+          <Icon name="chevron-forward" tone="muted" size={14} />
+        </View>
       </View>
       <View
         style={[
@@ -68,8 +81,15 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "space-between",
     columnGap: 6,
   },
-  dates: { marginLeft: "auto" },
+  group: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
+  dates: { flexShrink: 1 },
   bar: { height: 8, minWidth: 8, borderRadius: 4 },
 });

@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 import { useTheme } from "@/hooks/use-theme";
 import type { Band } from "@/lib/calendar/month-grid";
 
-import { GRID_HEIGHT, GRID_MARGIN, gridMetrics } from "./grid-metrics";
+import { GRID_MARGIN, gridMetrics } from "./grid-metrics";
 
 type StreakBandsProps = {
   bands: readonly Band[];
@@ -24,7 +24,7 @@ export const StreakBands = ({
   rowHeight,
 }: StreakBandsProps): ReactElement => {
   const { colors } = useTheme();
-  const { cellWidth, ringSize } = gridMetrics(width);
+  const { height, cellWidth, ringSize } = gridMetrics(width);
   const radius = ringSize / 2 + BORDER;
   const reach = cellWidth / 2 - 2;
   const centerOf = (column: number): number =>
@@ -44,7 +44,7 @@ export const StreakBands = ({
   };
 
   return (
-    <Svg width={width} height={GRID_HEIGHT} aria-hidden>
+    <Svg width={width} height={height} aria-hidden>
       <Path d={bands.map(outline).join("")} fill={colors.heat[0]} />
     </Svg>
   );

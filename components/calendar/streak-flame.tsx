@@ -16,9 +16,9 @@ import { useTheme } from "@/hooks/use-theme";
 
 import { Text } from "../text";
 
-type StreakFlameProps = { lit: boolean; alive: boolean };
+type StreakFlameProps = { size: number; lit: boolean; alive: boolean };
 
-const SIZE = 56;
+const BOX = 56;
 const FLARE = { duration: 3 * MOTION_MS, easing: Easing.out(Easing.quad) };
 const FLAME =
   "M27 11c1 7-10 12-10 22a11 11 0 0 0 22 0c0-4-1.5-7-3.5-9.5c-.5 2-1.5 3-2.5 3.5c1-7-1.5-13-6-16z" +
@@ -27,13 +27,17 @@ const SPARKS = range(12)
   .map((index) => {
     const [x, y] = [Math.cos, Math.sin].map((of) => of((index * Math.PI) / 6));
     const at = (radius: number): string =>
-      `${SIZE / 2 + radius * (x ?? 0)} ${SIZE / 2 + radius * (y ?? 0)}`;
+      `${BOX / 2 + radius * (x ?? 0)} ${BOX / 2 + radius * (y ?? 0)}`;
     return `M${at(index % 2 === 0 ? 21 : 24)}L${at(26)}`;
   })
   .join("");
 
 /** Grey with no streak, teal while one is alive, and lit once today is trained. It flares when the streak grows. */
-export const StreakFlame = ({ lit, alive }: StreakFlameProps): ReactElement => {
+export const StreakFlame = ({
+  size,
+  lit,
+  alive,
+}: StreakFlameProps): ReactElement => {
   const { colors } = useTheme();
   const gain = useStreakGain();
   const flare = useSharedValue(0);
@@ -59,12 +63,13 @@ export const StreakFlame = ({ lit, alive }: StreakFlameProps): ReactElement => {
     : alive
       ? [colors.accentSoft, colors.accent]
       : [colors.inset, colors.outline];
+  const canvas = { width: size, height: size, viewBox: `0 0 ${BOX} ${BOX}` };
 
   return (
     <View aria-hidden>
       {gain > 0 && (
         <Animated.View style={[StyleSheet.absoluteFill, scatter]}>
-          <Svg width={SIZE} height={SIZE}>
+          <Svg {...canvas}>
             <Path
               d={SPARKS}
               stroke={lit ? disc : flame}
@@ -75,7 +80,7 @@ export const StreakFlame = ({ lit, alive }: StreakFlameProps): ReactElement => {
         </Animated.View>
       )}
       <Animated.View style={[styles.disc, { backgroundColor: disc }, swell]}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg {...canvas}>
           <Path d={FLAME} fill={flame} fillRule="evenodd" />
         </Svg>
         {gain > 0 && (
@@ -91,7 +96,7 @@ export const StreakFlame = ({ lit, alive }: StreakFlameProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: SIZE / 2 },
+  disc: { borderRadius: BOX / 2 },
   gain: {
     position: "absolute",
     top: -6,

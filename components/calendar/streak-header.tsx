@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TEXT } from "@/constants/texts";
 import { GAP, GUTTER, RADIUS } from "@/constants/theme";
 import type { WeekStart } from "@/contract/records";
+import { useCardWidth } from "@/hooks/use-card-width";
 import { useTheme } from "@/hooks/use-theme";
 import { standingOn } from "@/lib/calendar/standing";
 import type { DateKey, MonthKey } from "@/lib/dates";
@@ -13,6 +14,7 @@ import { weekStreaksAsOf } from "@/lib/streaks";
 import { Icon } from "../icon";
 import { Tap } from "../tap";
 import { Text } from "../text";
+import { StreakCount } from "./streak-count";
 import { StreakFlame } from "./streak-flame";
 import { StreakHistory } from "./streak-history";
 import { Tally } from "./tally";
@@ -24,47 +26,8 @@ type StreakHeaderProps = {
   onShowMonth: (month: MonthKey) => void;
 };
 
-type StreakCountProps = {
-  days: number;
-  caption: string;
-  size: number;
-  lit: boolean;
-  testID: string;
-};
-
-const LEADING = 4;
-
-const StreakCount = ({
-  days,
-  caption,
-  size,
-  lit,
-  testID,
-}: StreakCountProps): ReactElement => {
-  const tone = lit ? "onAccent" : "accent";
-  return (
-    <>
-      <View style={styles.amount}>
-        <Text
-          variant="display"
-          size={size}
-          maxScale={1}
-          tone={tone}
-          testID={testID}
-          style={{ lineHeight: size + LEADING, marginBottom: -size / 7 }}
-        >
-          {days}
-        </Text>
-        <Text variant="label" maxScale={1.15} tone={tone}>
-          {TEXT.calendar.dayUnit(days)}
-        </Text>
-      </View>
-      <Text variant="caption" maxScale={1.5} tone={lit ? "onAccent" : "muted"}>
-        {caption}
-      </Text>
-    </>
-  );
-};
+/** On a narrower card the flame gives up room to the figures. */
+const ROOMY_WIDTH = 340;
 
 /** The card turns teal once today is trained. */
 export const StreakHeader = memo(function StreakHeader({
@@ -77,6 +40,9 @@ export const StreakHeader = memo(function StreakHeader({
   const [open, setOpen] = useState(false);
   const standing = useMemo(() => standingOn(history, today), [history, today]);
   const { current, longest, message, trainedToday: lit } = standing;
+  const cardWidth = useCardWidth();
+  const flameSize = cardWidth < ROOMY_WIDTH ? 44 : 56;
+  const width = (cardWidth - 2 * GUTTER - flameSize - GAP) / 2;
 
   return (
     <>
@@ -88,23 +54,19 @@ export const StreakHeader = memo(function StreakHeader({
         ]}
         onPress={() => setOpen(true)}
       >
-        <View style={styles.counts}>
-          <StreakFlame lit={lit} alive={current > 0} />
-          <View style={styles.grow}>
+        <View style={styles.top}>
+          <StreakFlame size={flameSize} lit={lit} alive={current > 0} />
+          <View style={styles.counts}>
             <StreakCount
-              testID="current-streak"
+              kind="current"
               days={current}
-              caption={TEXT.calendar.currentStreak}
-              size={48}
+              width={width}
               lit={lit}
             />
-          </View>
-          <View style={styles.longest}>
             <StreakCount
-              testID="longest-streak"
+              kind="longest"
               days={longest}
-              caption={TEXT.calendar.longestStreak}
-              size={32}
+              width={width}
               lit={lit}
             />
           </View>
@@ -138,15 +100,9 @@ export const StreakHeader = memo(function StreakHeader({
 });
 
 const styles = StyleSheet.create({
-  card: { padding: GUTTER, paddingTop: GAP, gap: 14, borderRadius: RADIUS },
-  counts: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
-  amount: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    gap: 4,
-    marginBottom: 2,
-  },
+  card: { padding: GUTTER, gap: 14, borderRadius: RADIUS },
+  top: { flexDirection: "row", alignItems: "center", gap: GAP },
+  counts: { flexDirection: "row", alignItems: "flex-end", marginTop: -8 },
   grow: { flex: 1 },
-  longest: { alignItems: "flex-end" },
   standing: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -7,8 +7,7 @@ export const calendar = {
   days,
   dayUnit: (count: number): string => (count === 1 ? "day" : "days"),
 
-  currentStreak: "Current streak",
-  longestStreak: "Longest streak",
+  streaks: { current: "Current streak", longest: "Longest streak" },
   streaksLabel: (current: number, longest: number, message: string): string =>
     `Current streak ${days(current)}. Longest streak ${days(longest)}. ${message} Streak history`,
   standing: {
