@@ -31,6 +31,8 @@ export type ButtonProps = Omit<TapProps, "children"> & {
   /** A smaller, pill-shaped button. */
   compact?: boolean;
   busy?: boolean;
+  /** Caps the user's text size. */
+  maxScale?: number;
 };
 
 export const Button = ({
@@ -39,6 +41,7 @@ export const Button = ({
   icon,
   compact,
   busy,
+  maxScale = 1.5,
   style,
   ...props
 }: ButtonProps): ReactElement => {
@@ -60,7 +63,7 @@ export const Button = ({
       <Text
         variant={compact ? "label" : "strong"}
         tone={tone}
-        maxScale={1.5}
+        maxScale={maxScale}
         centered
         style={styles.label}
       >

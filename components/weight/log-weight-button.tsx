@@ -12,6 +12,7 @@ export const LogWeightButton = (): ReactElement => {
   return (
     <Button
       compact
+      maxScale={1.1}
       look="outline"
       icon="scale-outline"
       label={TEXT.common.logWeight}
