@@ -4,7 +4,8 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { Dimensions, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView, State } from "react-native-gesture-handler";
-import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
+// From source, like the library itself under these presets.
+import { fireGestureHandler } from "react-native-gesture-handler/src/jestUtils";
 
 import { useLogbook } from "@/hooks/use-logbook";
 import { refreshToday } from "@/hooks/use-today";
@@ -15,6 +16,7 @@ import { logSets, openStore } from "@/test/support/memory-device";
 import { CalendarScreen } from "./calendar";
 import { YearScreen } from "./year";
 
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: null }] }));
 jest.mock("expo-haptics", () => ({

@@ -26,7 +26,6 @@ export const YearScreen = ({
   const shared = {
     history,
     today,
-    unit,
     // A flight west can turn the picked day into tomorrow.
     selected: picked > today ? today : picked,
     onSelect: (date: DateKey): void => {
@@ -42,7 +41,7 @@ export const YearScreen = ({
         <YearCard {...shared} weekStart={weekStart} />
       </ScreenScroll>
       <ScreenFooter>
-        <DayPeek {...shared} />
+        <DayPeek {...shared} unit={unit} />
       </ScreenFooter>
     </Screen>
   );

@@ -37,7 +37,7 @@ export const DayFace = memo(function DayFace({
         variant={future ? "body" : "strong"}
         tone={trained ? "onAccent" : "text"}
         size={15}
-        maxScale={1.25}
+        maxScale={Math.max(1, ringSize / 31)}
       >
         {number}
       </Text>

@@ -37,8 +37,13 @@ export const StreakCount = ({
 
   return (
     <View style={{ width, alignItems }}>
-      {/* The margin takes back the room for descenders, so both figures share a baseline. */}
-      <View style={[styles.amount, { marginBottom: 6 - size / 4 }]}>
+      {/* The margins take back the font's room above and below digits, so both figures share a baseline. */}
+      <View
+        style={[
+          styles.amount,
+          { marginTop: -size / 6, marginBottom: 6 - size / 4 },
+        ]}
+      >
         <Text
           variant="display"
           size={size}

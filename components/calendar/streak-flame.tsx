@@ -55,7 +55,7 @@ export const StreakFlame = ({
   }));
   const scatter = useAnimatedStyle(() => ({
     opacity: interpolate(flare.get(), [0, 0.8, 1], [1, 1, 0]),
-    transform: [{ scale: 1 + 0.7 * flare.get() }],
+    transform: [{ scale: 1 + 0.55 * flare.get() }],
   }));
 
   const [disc, flame] = lit
@@ -84,8 +84,14 @@ export const StreakFlame = ({
           <Path d={FLAME} fill={flame} fillRule="evenodd" />
         </Svg>
         {gain > 0 && (
-          <View style={[styles.gain, { backgroundColor: colors.ground }]}>
-            <Text variant="figure" size={13} maxScale={1} testID="streak-gain">
+          <View style={[styles.gain, { backgroundColor: colors.text }]}>
+            <Text
+              variant="figure"
+              size={13}
+              maxScale={1}
+              testID="streak-gain"
+              style={{ color: colors.card }}
+            >
               +{gain}
             </Text>
           </View>
@@ -99,10 +105,10 @@ const styles = StyleSheet.create({
   disc: { borderRadius: BOX / 2 },
   gain: {
     position: "absolute",
-    top: -6,
-    right: -8,
+    bottom: -8,
+    alignSelf: "center",
     paddingHorizontal: 6,
-    paddingVertical: 3,
+    paddingVertical: 1,
     borderRadius: 12,
   },
 });

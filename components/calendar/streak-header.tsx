@@ -102,7 +102,7 @@ export const StreakHeader = memo(function StreakHeader({
 const styles = StyleSheet.create({
   card: { padding: GUTTER, gap: 14, borderRadius: RADIUS },
   top: { flexDirection: "row", alignItems: "center", gap: GAP },
-  counts: { flexDirection: "row", alignItems: "flex-end", marginTop: -8 },
+  counts: { flexDirection: "row", alignItems: "flex-end" },
   grow: { flex: 1 },
   standing: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

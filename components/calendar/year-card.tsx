@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Settings } from "@/contract/records";
+import type { WeekStart } from "@/contract/records";
 import { layOutYear, shadeDays } from "@/lib/calendar/heat-map";
 import { yearOf } from "@/lib/calendar/months";
 import { dayToFeature, summarizeYear } from "@/lib/calendar/period-summary";
@@ -16,7 +16,8 @@ import { YearBar } from "./year-bar";
 import { YearChooser } from "./year-chooser";
 import { YearFigures } from "./year-figures";
 
-type YearCardProps = Settings & {
+type YearCardProps = {
+  weekStart: WeekStart;
   history: History;
   today: DateKey;
   selected: DateKey;
@@ -27,7 +28,6 @@ type YearCardProps = Settings & {
 export const YearCard = ({
   history,
   today,
-  unit,
   weekStart,
   selected,
   onSelect,
@@ -54,7 +54,7 @@ export const YearCard = ({
         />
         <Hairline />
       </View>
-      <YearFigures summary={summary} unit={unit} />
+      <YearFigures summary={summary} />
       {strips.map((strip, index) => (
         <HeatStrip
           key={index}

@@ -1,19 +1,18 @@
 import { memo, type ReactElement } from "react";
 
 import { TEXT } from "@/constants/texts";
-import type { Unit } from "@/contract/records";
 import type { PeriodSummary } from "@/lib/calendar/period-summary";
-import { formatLoad } from "@/lib/format";
+import { formatNumber } from "@/lib/format";
 import { longestOf, runsAsOf } from "@/lib/streaks";
 
 import { Figure, FigureRow } from "../figures";
 
-type YearFiguresProps = { summary: PeriodSummary; unit: Unit };
+type YearFiguresProps = { summary: PeriodSummary };
 
 export const YearFigures = memo(function YearFigures({
-  summary: { days, to, trainingDays, volumeKg },
-  unit,
+  summary: { days, to, trainingDays, sets },
 }: YearFiguresProps): ReactElement {
+  const bestRun = longestOf(runsAsOf(days, to));
   return (
     <FigureRow>
       <Figure
@@ -23,14 +22,14 @@ export const YearFigures = memo(function YearFigures({
       />
       <Figure
         testID="year-best-run"
-        value={String(longestOf(runsAsOf(days, to)))}
+        value={String(bestRun)}
+        unit={TEXT.calendar.dayUnit(bestRun)}
         caption={TEXT.calendar.bestRun}
       />
       <Figure
-        testID="year-volume"
-        value={formatLoad(volumeKg, unit)}
-        unit={unit}
-        caption={TEXT.calendar.volume}
+        testID="year-sets"
+        value={formatNumber(sets)}
+        caption={TEXT.calendar.sets}
       />
     </FigureRow>
   );

@@ -61,7 +61,8 @@ test("the arrows, the chooser and Today change the month", async ({ page }) => {
 test("the grid follows the week start, and keeps its height", async ({
   page,
 }) => {
-  const { y } = await button(page, "Year view").boundingBox();
+  const pager = page.getByTestId("month-pager");
+  const { height } = await pager.boundingBox();
   const placeOf = async (date) => {
     await day(page, date).tap({ trial: true });
     const boxes = await page
@@ -80,7 +81,7 @@ test("the grid follows the week start, and keeps its height", async ({
   await tap(page, "Previous month", "Previous month");
   expect(await placeOf("2026-03-01")).toEqual([7, 1]);
   expect(await placeOf("2026-03-31")).toEqual([2, 6]);
-  expect(await button(page, "Year view").boundingBox()).toMatchObject({ y });
+  expect(await pager.boundingBox()).toMatchObject({ height });
 
   await tap(page, "Settings");
   await page.getByRole("radio", { name: /^Sun/ }).tap();
