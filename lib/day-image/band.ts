@@ -1,6 +1,5 @@
 import { type Canvas, IMAGE_WIDTH, MIN_TEXT_SIZE } from "@/constants/day-image";
 
-import { formatDate } from "../dates";
 import { BASELINE, icon, label, rectangle, shape } from "./marks";
 import { column, type Piece, type Placed } from "./pieces";
 import type { Setting } from "./setting";
@@ -15,12 +14,7 @@ const SEAM = 8;
 export const slantOf = ({ step }: Setting): number => byAir(step, 22, 50);
 
 export const dateLine = ({ content, step, theme }: Setting): Piece =>
-  label(
-    formatDate(content.date, "full"),
-    "bold",
-    byAir(step, 30, 42),
-    theme.onBand,
-  );
+  label(content.date, "bold", byAir(step, 30, 42), theme.onBand);
 
 /** The leading figure, as large as `maxSize` and the width allow, with its caption over its unit. */
 export const leadingFigure = (

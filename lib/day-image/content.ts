@@ -1,14 +1,14 @@
 import { TEXT } from "@/constants/texts";
 import type { BodyPart, Settings, Unit } from "@/contract/records";
 
-import { type DateKey, formatDate, weekOf } from "../dates";
+import { formatDate, weekOf } from "../dates";
 import type { Day } from "../day";
 import { formatLoad, formatMeasure, formatNumber } from "../format";
 import type { History } from "../history";
 import { type Lift, type Totals, totalsOf } from "../set-math";
 import { streakAsOf, trainedOn } from "../streaks";
 import { shownTenths } from "../units";
-import { type RecordKind, recordOf } from "./records";
+import { type RecordKind, recordsOf } from "./records";
 
 /** Equal sets in a row. */
 export type SetRun = Lift & { count: number };
@@ -27,7 +27,7 @@ export type ExerciseContent = {
 
 /** All that the image may say. Notes and the account are absent, so no layout can leak them. */
 export type ImageContent = {
-  date: DateKey;
+  date: string;
   unit: Unit;
   total: Amount;
   sets: number;
@@ -50,8 +50,13 @@ const runsOf = (lifts: readonly Lift[], unit: Unit): SetRun[] => {
   return runs;
 };
 
-const heavier = (a: Lift, b: Lift): Lift =>
-  (b.weightKg - a.weightKg || b.reps - a.reps) > 0 ? b : a;
+/** The heaviest set, and of equally heavy ones the longest. */
+const bestOf = (lifts: readonly Lift[], unit: Unit): Lift =>
+  lifts.reduce((best, lift) => {
+    const gain =
+      shownTenths(lift.weightKg, unit) - shownTenths(best.weightKg, unit);
+    return (gain || lift.reps - best.reps) > 0 ? lift : best;
+  });
 
 const amountOf = ({ volumeKg, reps }: Totals, unit: Unit): Amount =>
   volumeKg > 0
@@ -66,36 +71,42 @@ const amountOf = ({ volumeKg, reps }: Totals, unit: Unit): Amount =>
         unit: TEXT.dayImage.repsUnit(reps),
       };
 
+const exercisesOf = (
+  day: Day,
+  history: History,
+  unit: Unit,
+): ExerciseContent[] => {
+  const records = recordsOf(day, history, unit);
+  return day.sessions.map(({ exercise, sets }, index) => ({
+    name: exercise.name,
+    bodyPart: exercise.bodyPart,
+    runs: runsOf(sets, unit),
+    sets: sets.length,
+    best: bestOf(sets, unit),
+    total: amountOf(totalsOf(sets), unit),
+    record: records[index],
+  }));
+};
+
 /** Everything is as of the day itself, so later training never changes its image. */
 export const imageContent = (
-  { date, sessions, totals, bodyWeightKg }: Day,
+  day: Day,
   history: History,
   { unit, weekStart, hideWeight }: Settings & { hideWeight: boolean },
 ): ImageContent => ({
-  date,
+  date: formatDate(day.date, "full"),
   unit,
-  total: amountOf(totals, unit),
-  sets: totals.sets,
-  streak: streakAsOf(history, date),
-  week: weekOf(date, weekStart).map((each) => ({
+  total: amountOf(day.totals, unit),
+  sets: day.totals.sets,
+  streak: streakAsOf(history, day.date),
+  week: weekOf(day.date, weekStart).map((each) => ({
     initial: formatDate(each, "weekday").charAt(0),
-    trained: each <= date && trainedOn(history, each),
-    current: each === date,
+    trained: each <= day.date && trainedOn(history, each),
+    current: each === day.date,
   })),
   bodyWeight:
-    hideWeight || bodyWeightKg === null
+    hideWeight || day.bodyWeightKg === null
       ? undefined
-      : `${formatMeasure(bodyWeightKg, unit)} ${unit}`,
-  exercises: sessions.map((session) => {
-    const runs = runsOf(session.sets, unit);
-    return {
-      name: session.exercise.name,
-      bodyPart: session.exercise.bodyPart,
-      runs,
-      sets: session.sets.length,
-      best: runs.reduce<Lift>(heavier, { weightKg: 0, reps: 0 }),
-      total: amountOf(totalsOf(session.sets), unit),
-      record: recordOf(history, session, unit),
-    };
-  }),
+      : `${formatMeasure(day.bodyWeightKg, unit)} ${unit}`,
+  exercises: exercisesOf(day, history, unit),
 });

@@ -1,6 +1,5 @@
 import { TEXT } from "@/constants/texts";
 
-import { formatDate } from "../dates";
 import { formatLift } from "../format";
 import type { ImageContent } from "./content";
 
@@ -16,7 +15,7 @@ export const describeImage = ({
   exercises,
 }: ImageContent): string =>
   [
-    dayImage.description(formatDate(date, "full")),
+    dayImage.description(date),
     `${total.caption} ${total.value} ${total.unit}`,
     `${dayImage.streak} ${dayImage.days(streak)}`,
     ...(bodyWeight ? [`${dayImage.bodyWeight} ${bodyWeight}`] : []),

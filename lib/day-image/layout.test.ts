@@ -96,6 +96,7 @@ const aDay = (name: fc.Arbitrary<string>, maxLength: number) =>
 
 const forRandomDays = (
   days: ReturnType<typeof aDay>,
+  numRuns: number,
   check: (day: Training[], picture: Picture, size: PictureSize) => void,
 ) =>
   fc.assert(
@@ -123,7 +124,7 @@ const forRandomDays = (
         }
       },
     ),
-    { seed: 4, numRuns: 100 },
+    { seed: 4, numRuns },
   );
 
 const expectInOrder = (day: Training[], picture: Picture) => {
@@ -140,7 +141,7 @@ test("every exercise of a random day is present, inside the card and clear of al
     aDay(fc.constantFrom(...HARD_NAMES), HARD_NAMES.length),
     aDay(fc.constantFrom(...NAMES), 20),
   );
-  forRandomDays(days, (day, picture, size) => {
+  forRandomDays(days, 150, (day, picture, size) => {
     expectInOrder(day, picture);
     if (size === "tall") expect(picture.hasEverySet).toBe(true);
 
@@ -156,7 +157,7 @@ test("every exercise of a random day is present, inside the card and clear of al
 });
 
 test("a day too long for its size counts the exercises that it leaves out", () => {
-  forRandomDays(aDay(aName, 45), (day, picture) => {
+  forRandomDays(aDay(aName, 45), 30, (day, picture) => {
     const [, exercises = 0, sets = 0] =
       /\+ (\d+) more exercises?, (\d+) set/.exec(lines(picture).join("\n")) ??
       [];

@@ -1,21 +1,20 @@
 import type { Unit } from "@/contract/records";
 
-import type { Session } from "../day";
-import { exerciseDays, type History, indexFrom } from "../history";
-import { combineTotals, totalsOf } from "../set-math";
+import type { Day } from "../day";
+import type { History } from "../history";
+import { type Totals, totalsOf } from "../set-math";
 import { shownTenths } from "../units";
 
 export type RecordKind = "weight" | "oneRepMax" | "both";
 
-/** What the session beat, of all the exercise's earlier days. Figures are compared as they are shown. */
-export const recordOf = (
-  history: History,
-  { date, exercise, sets }: Session,
+type Bests = Pick<Totals, "sets" | "maxWeightKg" | "oneRepMaxKg">;
+
+/** Figures are compared as they are shown. */
+const recordOf = (
+  now: Bests,
+  before: Bests,
   unit: Unit,
 ): RecordKind | undefined => {
-  const earlier = history.slice(0, indexFrom(history, date));
-  const before = combineTotals(exerciseDays(earlier, exercise));
-  const now = totalsOf(sets);
   const beats = (figure: "maxWeightKg" | "oneRepMaxKg"): boolean =>
     shownTenths(now[figure], unit) > shownTenths(before[figure], unit);
 
@@ -25,4 +24,30 @@ export const recordOf = (
 
   if (weight) return oneRepMax ? "both" : "weight";
   return oneRepMax ? "oneRepMax" : undefined;
+};
+
+/** What each session beat, of all its exercise's earlier days. One pass serves them all, which keeps a long history cheap. */
+export const recordsOf = (
+  { date, sessions }: Day,
+  history: History,
+  unit: Unit,
+): (RecordKind | undefined)[] => {
+  const bestsById = new Map<string, Bests>();
+  const contests = sessions.map(({ exercise, sets }) => {
+    const before = { sets: 0, maxWeightKg: 0, oneRepMaxKg: 0 };
+    for (const id of exercise.ids) bestsById.set(id, before);
+    return { now: totalsOf(sets), before };
+  });
+
+  for (const day of history) {
+    if (day.date >= date) break;
+    for (const totals of day.exercises) {
+      const bests = bestsById.get(totals.exerciseId);
+      if (!bests) continue;
+      bests.sets += totals.sets;
+      bests.maxWeightKg = Math.max(bests.maxWeightKg, totals.maxWeightKg);
+      bests.oneRepMaxKg = Math.max(bests.oneRepMaxKg, totals.oneRepMaxKg);
+    }
+  }
+  return contests.map(({ now, before }) => recordOf(now, before, unit));
 };
