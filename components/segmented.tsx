@@ -20,6 +20,8 @@ type SegmentedProps<T> = {
   role?: "radio" | "tab";
   /** Separate outlined pills that wrap, for more choices than fit one row. */
   chips?: boolean;
+  /** Caps the text size, for one-word labels that would otherwise break. */
+  maxScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -30,6 +32,7 @@ export const Segmented = <T extends string | number>({
   onChange,
   role = "radio",
   chips,
+  maxScale = 1.5,
   style,
 }: SegmentedProps<T>): ReactElement => {
   const { colors } = useTheme();
@@ -71,7 +74,7 @@ export const Segmented = <T extends string | number>({
                 variant="label"
                 size={chips ? 14 : 13}
                 tone={chosen ? "onAccent" : "accent"}
-                maxScale={1.5}
+                maxScale={maxScale}
                 centered
               >
                 {choice.label}
