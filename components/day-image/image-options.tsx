@@ -51,6 +51,7 @@ export const ImageOptions = ({
       </View>
       <Segmented
         label={TEXT.dayImage.size}
+        maxScale={1.3}
         choices={sizes.map((value) => ({
           value,
           label: TEXT.dayImage.sizes[value],

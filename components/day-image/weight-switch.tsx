@@ -22,7 +22,7 @@ export const WeightSwitch = ({
     <View style={styles.row}>
       <Text
         variant="label"
-        maxScale={1.3}
+        maxScale={1.2}
         aria-hidden
         suppressHighlighting
         style={styles.label}
@@ -43,5 +43,5 @@ export const WeightSwitch = ({
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", alignItems: "center" },
-  label: { flex: 1, padding: 10, paddingVertical: 14, textAlign: "right" },
+  label: { flex: 1, paddingEnd: 8, paddingVertical: 14, textAlign: "right" },
 });

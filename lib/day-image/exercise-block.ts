@@ -4,6 +4,7 @@ import { atLeast, column, flow, type Piece, row, spread } from "./pieces";
 import { recordBadge } from "./record-badge";
 import { setLabels } from "./set-labels";
 import type { Setting } from "./setting";
+import { byAir } from "./steps";
 import { isMeasuredClosely, wrapText } from "./text-width";
 
 const SPACE = 16;
@@ -19,6 +20,48 @@ const table = (pieces: (Piece | undefined)[], width: number): Piece => {
   return aligned.height > packed.height ? packed : aligned;
 };
 
+type Parts = {
+  /** The name, wrapped at this width. */
+  name: (width: number) => Piece;
+  record: Piece | undefined;
+  sets: Piece[];
+};
+
+/** The name on the left and the summary on the right. */
+const oneLine = ({ name, record, sets }: Parts, room: number): Piece => {
+  const summary = row(sets, 0);
+  const left = room - summary.width - SPACE;
+  return spread([flow([name(left), record], left, SPACE, 2), summary], room);
+};
+
+/** The name over the sets. The record follows the name where there is room, and otherwise the sets. */
+const stacked = (
+  { name, record, sets }: Parts,
+  room: number,
+  exercise: ExerciseContent,
+  { step, theme }: Setting,
+): Piece => {
+  const chips = step.look === "chips";
+  const { value, unit } = exercise.total;
+  const total = chips
+    ? label(`${value} ${unit}`, "regular", step.setSize, theme.muted)
+    : undefined;
+  const nameRoom = total ? room - total.width - SPACE : room;
+
+  const words = name(nameRoom);
+  const beside = row([words, record], SPACE).width <= nameRoom;
+  const [above, below] = beside
+    ? [[words, record], sets]
+    : [[words], [...sets, record]];
+  const title = isMeasuredClosely(exercise.name)
+    ? row(above, SPACE)
+    : spread(above, nameRoom);
+  const head = spread([title, total], room);
+  return chips
+    ? column([head, flow(below, room, 14, 10)], step.nameSize / 4)
+    : column([head, table(below, room)], byAir(step, 2, 8));
+};
+
 /** One exercise. It comes out wider than `width` if a single set is too wide for this step. */
 export const exerciseBlock = (
   exercise: ExerciseContent,
@@ -26,46 +69,32 @@ export const exerciseBlock = (
   setting: Setting,
 ): Piece => {
   const { step, theme } = setting;
-  const { look, nameSize, setSize, badgeSize } = step;
+  const { look, nameSize, badgeSize } = step;
   const badge = bodyPartBadge(exercise.bodyPart, badgeSize);
   const indent = Math.round(badgeSize + nameSize * 0.6);
   const room = width - indent;
-  const sets = setLabels(exercise, setting);
-  const record = exercise.record && recordBadge(exercise.record, step, theme);
-
-  const { value, unit } = exercise.total;
-  const total =
-    look === "chips"
-      ? label(`${value} ${unit}`, "regular", setSize, theme.muted)
-      : undefined;
-  const nameRoom = total ? room - total.width - SPACE : room;
-  const name = column(
-    wrapText(exercise.name, { font: "bold", size: nameSize }, nameRoom).map(
-      (line) => label(line, "bold", nameSize, theme.text),
-    ),
-    0,
-  );
+  const parts: Parts = {
+    name: (most) =>
+      column(
+        wrapText(exercise.name, { font: "bold", size: nameSize }, most).map(
+          (line) => label(line, "bold", nameSize, theme.text),
+        ),
+        0,
+      ),
+    record: exercise.record && recordBadge(exercise.record, step, theme),
+    sets: setLabels(exercise, setting),
+  };
 
   if (look === "poster") {
-    const title = row([badge, column([name, record], 8)], indent - badgeSize);
-    return column([title, column(sets, 0)], nameSize / 3);
+    const title = column([parts.name(room), parts.record], 8);
+    const head = row([badge, title], indent - badgeSize);
+    return column([head, column(parts.sets, 0)], nameSize / 3);
   }
 
-  // The record follows the name where there is room, and otherwise the sets.
-  const named = row([name, record], SPACE);
-  const besideName = named.width <= nameRoom;
-  const details = besideName ? sets : [...sets, record];
-  const under =
-    look === "chips" ? flow(details, room, 14, 10) : table(details, room);
-  let title = besideName ? named : name;
-  if (besideName && look !== "line" && !isMeasuredClosely(exercise.name))
-    title = spread([name, record], nameRoom);
-
   const body =
-    look === "line" && title.width + SPACE + under.width <= room
-      ? spread([title, under], room)
-      : column([spread([title, total], room), under], total ? nameSize / 4 : 2);
-
+    look === "line"
+      ? oneLine(parts, room)
+      : stacked(parts, room, exercise, setting);
   return {
     width: indent + body.width,
     height: body.height,

@@ -39,7 +39,7 @@ const chip = (
   const height = Math.round(size * 1.75);
   const words = label(lift, "bold", size, theme.text);
   const tab = count ? countTab(count, size, height, theme) : undefined;
-  const left = tab ? tab.width + size / 4 : size / 2;
+  const left = tab ? tab.width + size * 0.375 : size / 2;
   const width = left + words.width + size / 2;
   const parts: Placed[] = [
     [rounded(width, height, size / 2, theme.chip), 0, 0],

@@ -93,7 +93,6 @@ export const STEPS: readonly Step[] = [
   ...CROWDED,
   summary(chips(40, 30, 0.9)),
   line(32, 26, 0.5),
-  line(28, 18, 0.15),
   line(MIN_TEXT_SIZE, 14, 0.1),
   summary(paired(TIGHT)),
   LAST_STEP,
