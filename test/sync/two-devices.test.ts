@@ -69,6 +69,18 @@ describe("two offline devices", () => {
       ]);
   });
 
+  test("settle a tie on the copy that reached the server first", async () => {
+    const sameMoment = clock;
+    await b.apply(saveWeight({ date: DATE, weightKg: 70 }));
+    clock = sameMoment;
+    await a.apply(saveWeight({ date: DATE, weightKg: 71 }));
+    await syncBoth();
+    for (const store of [a, b])
+      expect(weighIns(store.logbook().history)).toEqual([
+        { date: DATE, weightKg: 71 },
+      ]);
+  });
+
   test("that create one name show one exercise, with both histories and notes", async () => {
     for (const [store, exerciseId, name] of [
       [a, "id-a", "Sled Push"],
