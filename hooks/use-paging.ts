@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useEffect, useMemo } from "react";
+import { startTransition, useCallback, useLayoutEffect, useMemo } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import {
   cancelAnimation,
@@ -34,7 +34,7 @@ const TURN_AT = 0.25;
 /** How much of the finger's movement a page follows when there is none beyond it. */
 const RESISTANCE = 0.2;
 
-/** Slides pages 0 to `last` with the finger, on the UI thread, and to `page` when that changes. */
+/** Slides pages 0 to `last` with the finger, on the UI thread, and goes to `page` when that changes. */
 export const usePaging = ({
   page,
   last,
@@ -47,12 +47,11 @@ export const usePaging = ({
   const touchedX = useSharedValue(0);
   const swiping = useSharedValue(false);
 
-  useEffect(() => {
-    if (target.get() === page) return;
+  useLayoutEffect(() => {
+    const distance = Math.abs(page - target.get());
+    if (distance === 0) return;
     target.set(page);
-    // A distant page slides in from next door.
-    position.set(clamp(position.get(), page - 1, page + 1));
-    position.set(withTiming(page, SLIDE));
+    position.set(distance === 1 ? withTiming(page, SLIDE) : page);
   }, [page, position, target]);
 
   const swipe = useMemo(() => {

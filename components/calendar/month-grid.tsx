@@ -45,7 +45,7 @@ export const MonthGrid = memo(function MonthGrid({
       <StreakBands bands={bands} width={width} rowHeight={rowHeight} />
       {days.map(({ date, row, column, trained, weighed }) => (
         <Tap
-          key={date}
+          key={dayOfMonth(date)}
           {...(inView
             ? {
                 testID: `day-${date}`,

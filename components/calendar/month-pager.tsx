@@ -82,9 +82,12 @@ export const MonthPager = ({
   // Neighbours are drawn in the background, so neither launch nor a turn waits for them.
   const settled = useDeferredValue<number | null>(page, null);
   const around = settled === null ? [] : [settled - 1, settled, settled + 1];
-  const pages = [...new Set([...around, page])]
-    .filter((each) => each >= 0 && each <= last)
-    .sort((a, b) => a - b);
+  // Three grids take turns, since changing a grid's month costs far less than mounting one.
+  const grids = new Map(
+    [...around, page]
+      .filter((each) => each >= 0 && each <= last)
+      .map((each) => [each % 3, each]),
+  );
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -92,17 +95,19 @@ export const MonthPager = ({
         testID="month-pager"
         style={[styles.window, { height: gridMetrics(width).height }]}
       >
-        {pages.map((each) => (
-          <Page key={each} page={each} position={position} width={width}>
-            <MonthGrid
-              {...grid}
-              month={monthOn(each)}
-              width={width}
-              inView={each === (settled ?? page)}
-              onOpen={open}
-            />
-          </Page>
-        ))}
+        {[...grids]
+          .sort(([a], [b]) => a - b)
+          .map(([key, each]) => (
+            <Page key={key} page={each} position={position} width={width}>
+              <MonthGrid
+                {...grid}
+                month={monthOn(each)}
+                width={width}
+                inView={each === (settled ?? page)}
+                onOpen={open}
+              />
+            </Page>
+          ))}
       </View>
     </GestureDetector>
   );
