@@ -84,13 +84,15 @@ export const StreakFlame = ({
           <Path d={FLAME} fill={flame} fillRule="evenodd" />
         </Svg>
         {gain > 0 && (
-          <View style={[styles.gain, { backgroundColor: colors.text }]}>
+          <View
+            style={[styles.gain, { backgroundColor: flame, borderColor: disc }]}
+          >
             <Text
               variant="figure"
               size={13}
               maxScale={1}
               testID="streak-gain"
-              style={{ color: colors.card }}
+              style={{ color: disc }}
             >
               +{gain}
             </Text>
@@ -105,10 +107,10 @@ const styles = StyleSheet.create({
   disc: { borderRadius: BOX / 2 },
   gain: {
     position: "absolute",
-    bottom: -8,
+    bottom: -9,
     alignSelf: "center",
     paddingHorizontal: 6,
-    paddingVertical: 1,
+    borderWidth: 2,
     borderRadius: 12,
   },
 });
