@@ -19,6 +19,7 @@ import { FIRST_MONTH, monthNumber, shiftMonth } from "@/lib/calendar/months";
 import type { DateKey, MonthKey } from "@/lib/dates";
 import type { History } from "@/lib/history";
 
+import { CLIP } from "./clip";
 import { gridMetrics } from "./grid-metrics";
 import { MonthGrid } from "./month-grid";
 
@@ -93,7 +94,7 @@ export const MonthPager = ({
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View
         testID="month-pager"
-        style={[styles.window, { height: gridMetrics(width).height }]}
+        style={[CLIP, { height: gridMetrics(width).height }]}
       >
         {[...grids]
           .sort(([a], [b]) => a - b)
@@ -112,7 +113,3 @@ export const MonthPager = ({
     </GestureDetector>
   );
 };
-
-const styles = StyleSheet.create({
-  window: { overflow: "hidden" },
-});

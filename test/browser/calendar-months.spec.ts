@@ -38,6 +38,17 @@ test("a swipe turns the month, stops at the current one, and opens no day", asyn
   await expectMonth(page, "April 2026", "2026-04");
 });
 
+test("a browser that scrolls a day into view cannot push the grid askew", async ({
+  page,
+}) => {
+  await tap(page, "Previous month");
+  await expectMonth(page, "April 2026", "2026-04");
+  await day(page, "2026-04-10").evaluate((cell) =>
+    cell.scrollIntoView({ block: "nearest", inline: "start" }),
+  );
+  await expectMonth(page, "April 2026", "2026-04");
+});
+
 test("the arrows, the chooser and Today change the month", async ({ page }) => {
   await expect(button(page, "Next month")).toBeDisabled();
   await tap(
