@@ -39,23 +39,6 @@ export const FieldLabel = ({
   </Text>
 );
 
-export const FieldError = ({
-  message,
-}: {
-  message: string | undefined;
-}): ReactElement | null =>
-  message ? (
-    <Text
-      variant="label"
-      tone="danger"
-      role="alert"
-      aria-live="polite"
-      maxScale={MAX_SCALE}
-    >
-      {message}
-    </Text>
-  ) : null;
-
 export const Field = ({
   label,
   labelHidden,

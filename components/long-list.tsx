@@ -13,7 +13,7 @@ import { PausedWhileHidden } from "./paused-while-hidden";
 /** New rows arrive at the top, and must come into view there. */
 const FOLLOW_TOP = { disabled: true };
 /** Rows are cheap to draw while scrolling, so few are drawn ahead. */
-const DRAW_DISTANCE = 120;
+const DRAWN_AHEAD = 120;
 
 export const LongList = <T,>(
   props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> },
@@ -22,7 +22,7 @@ export const LongList = <T,>(
   return (
     <PausedWhileHidden>
       <FlashList
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={DRAWN_AHEAD}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FOLLOW_TOP}
         contentContainerStyle={{

@@ -1,23 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { TEXT } from "@/constants/texts";
 import { useTheme } from "@/hooks/use-theme";
 
 import { Button } from "./button";
 import { Card } from "./card";
+import { Overlay, type OverlayProps } from "./overlay";
 import { Text } from "./text";
 
-type PromptProps = {
-  title: string;
-  body: string;
-  onClose: () => void;
-  closeLabel?: string;
-  /** The buttons that go ahead. */
-  children?: ReactNode;
-};
+type PromptProps = OverlayProps & { body: string; closeLabel?: string };
 
-/** The app's one dialog, open while it is mounted. */
+/** The app's one dialog, open while it is mounted. Its children are the buttons that go ahead. */
 export const Prompt = ({
   title,
   body,
@@ -27,13 +21,7 @@ export const Prompt = ({
 }: PromptProps): ReactElement => {
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <ScrollView
         style={{ backgroundColor: colors.scrim }}
         contentContainerStyle={styles.center}
@@ -45,7 +33,7 @@ export const Prompt = ({
           <Button look="plain" label={closeLabel} onPress={onClose} />
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -10,6 +10,7 @@ import { GUTTER, RADIUS } from "@/constants/theme";
 import { moveItem } from "@/lib/collections";
 import { haptics } from "@/lib/haptics";
 
+import { DRAG_LIST_PROPS } from "./drag-support";
 import { ListRow } from "./list-row";
 
 type Reorderable<T> = {
@@ -22,15 +23,15 @@ type ReorderListProps<T> = Omit<DraggableFlatListProps<T>, "data"> &
 
 export const HOLD_TO_DRAG_MS = 300;
 
-/** Without it, a browser takes a touch on the handle for a scroll and cancels the drag. */
-export const DRAG_HANDLE_STYLE = { touchAction: "none" } as ViewStyle;
-
 export const LIFTED_STYLE: ViewStyle = {
   borderRadius: RADIUS,
   boxShadow: "0 4px 20px #00000066",
   transform: [{ scale: 1.02 }],
+  // The list clears a dropped row's offset only at its next layout, so a drop must cause one.
+  marginBottom: 1,
 };
 
+const OUT_OF_REACH = 10_000;
 const DROP_SPRING = { energyThreshold: 1e-4 };
 
 /** A list whose rows are dragged after a long press. */
@@ -41,20 +42,27 @@ export const ReorderList = <T,>({
 }: ReorderListProps<T>): ReactElement => {
   // Shown while the new order is being saved, so that the row does not spring back first.
   const [dropped, setDropped] = useState<T[]>();
+  const [holding, setHolding] = useState(false);
 
   return (
     <DraggableFlatList
       data={dropped ?? (items as T[])}
-      activationDistance={10}
+      // A pan with no row held would leave its distance behind for the next drag.
+      activationDistance={holding ? 1 : OUT_OF_REACH}
       animationConfig={DROP_SPRING}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
-      onDragBegin={haptics.select}
+      onDragBegin={() => {
+        setHolding(true);
+        haptics.select();
+      }}
       onDragEnd={({ data, from, to }) => {
+        setHolding(false);
         if (from === to) return;
         setDropped(data);
         void onReorder(data).then(() => setDropped(undefined));
       }}
+      {...DRAG_LIST_PROPS}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,30 +8,23 @@ import { TEXT } from "@/constants/texts";
 import { GAP, GUTTER, MAX_CONTENT_WIDTH, MOTION_MS } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
+import { Overlay, type OverlayProps } from "./overlay";
 import { RoundButton } from "./round-button";
 import { Text } from "./text";
 
-type SheetProps = { title: string; onClose: () => void; children: ReactNode };
-
 const ANIMATION = { duration: MOTION_MS };
 
-/** A bottom sheet for a short choice, open while it is mounted. The modal around it handles focus and Android's back button. */
+/** A bottom sheet for a short choice, open while it is mounted. */
 export const Sheet = ({
   title,
   onClose,
   children,
-}: SheetProps): ReactElement => {
+}: OverlayProps): ReactElement => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <GestureHandlerRootView
         style={[styles.root, { backgroundColor: colors.scrim }]}
       >
@@ -76,7 +69,7 @@ export const Sheet = ({
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 };
 

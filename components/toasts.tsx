@@ -31,6 +31,8 @@ export const Toasts = (): ReactElement => {
       position="bottom-center"
       offset={bottom + BOTTOM_OFFSET}
       visibleToasts={2}
+      // The overlay would shut VoiceOver out of the screen behind it.
+      fullWindowOverlay={false}
       animation={ANIMATION}
       theme={dark ? "dark" : "light"}
       swipeToDismissDirection="left"

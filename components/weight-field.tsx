@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Unit } from "@/contract/records";
+import { selectOnFocus } from "@/lib/select-on-focus";
 import type { WeightInput } from "@/lib/typed-input";
 
 import { Field, type FieldProps } from "./field";
@@ -20,7 +21,7 @@ export const WeightField = ({
 }: WeightFieldProps): ReactElement => (
   <Field
     inputMode="decimal"
-    selectTextOnFocus
+    {...selectOnFocus(value.text)}
     value={value.text}
     onChangeText={(text) => onChange({ text })}
     trailing={

@@ -1,6 +1,7 @@
 import { toast } from "sonner-native";
 
 import { TEXT } from "@/constants/texts";
+import { announce } from "@/lib/announce";
 import { EditRefused } from "@/lib/edits/edit-refused";
 import { haptics } from "@/lib/haptics";
 import type { Edit } from "@/lib/store/record-store";
@@ -16,11 +17,11 @@ export const saveEdit = async (
   try {
     await recordStore().apply(edit);
   } catch (error) {
+    const message =
+      error instanceof EditRefused ? error.message : TEXT.common.saveFailed;
     // At the top, where no keyboard can hide it.
-    toast.error(
-      error instanceof EditRefused ? error.message : TEXT.common.saveFailed,
-      { position: "top-center" },
-    );
+    toast.error(message, { position: "top-center" });
+    announce(message);
     return false;
   }
   feedback();

@@ -11,6 +11,7 @@ import { API_URL } from "@/lib/api-url";
 import { failureOf } from "@/lib/api/backend";
 import { httpBackend } from "@/lib/api/http-backend";
 import { setCrashUser } from "@/lib/crash-reports";
+import { discardSharedCopy } from "@/lib/day-image/png";
 import { deviceValue } from "@/lib/store/device-value";
 import { type Logbook, unsentCount } from "@/lib/store/logbook";
 
@@ -46,6 +47,7 @@ const leave = async (
     setCrashUser(null);
     useSessionStore.setState({ session: null, ending });
     await storedSession.remove();
+    discardSharedCopy();
   }
 };
 

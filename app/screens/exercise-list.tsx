@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { DRAG_HANDLE_STYLE } from "@/components/drag-support";
 import { BodyPartChips } from "@/components/exercises/body-part-chips";
 import { ExerciseMenu } from "@/components/exercises/exercise-menu";
 import { ExerciseRow } from "@/components/exercises/exercise-row";
 import { BackHeader } from "@/components/headers";
 import { Icon } from "@/components/icon";
 import {
-  DRAG_HANDLE_STYLE,
   HOLD_TO_DRAG_MS,
   LIFTED_STYLE,
   MoveRows,

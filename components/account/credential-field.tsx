@@ -4,7 +4,8 @@ import { useController, type UseFormReturn } from "react-hook-form";
 import { TEXT } from "@/constants/texts";
 import type { Credentials } from "@/contract/accounts";
 
-import { Field, FieldError, type FieldProps } from "../field";
+import { Field, type FieldProps } from "../field";
+import { FieldError } from "../field-error";
 
 type CredentialFieldProps = Omit<FieldProps, "label"> & {
   form: UseFormReturn<Credentials>;

@@ -6,7 +6,7 @@ import { useSignInForm } from "@/hooks/use-sign-in-form";
 
 import { Button } from "../button";
 import { Card } from "../card";
-import { FieldError } from "../field";
+import { FieldError } from "../field-error";
 import { Text } from "../text";
 import { CredentialField } from "./credential-field";
 

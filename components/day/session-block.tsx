@@ -15,11 +15,8 @@ import { formatLift } from "@/lib/format";
 
 import { BodyPartBadge } from "../body-part-badge";
 import { Button } from "../button";
-import {
-  DRAG_HANDLE_STYLE,
-  HOLD_TO_DRAG_MS,
-  LIFTED_STYLE,
-} from "../reorder-list";
+import { DRAG_HANDLE_STYLE } from "../drag-support";
+import { HOLD_TO_DRAG_MS, LIFTED_STYLE } from "../reorder-list";
 import { RoundButton } from "../round-button";
 import { Text } from "../text";
 import { SetRow } from "./set-row";

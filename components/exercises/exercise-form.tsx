@@ -9,7 +9,8 @@ import { type Exercise, readExerciseName } from "@/lib/exercises/catalog";
 import { tidyName } from "@/lib/exercises/names";
 
 import { Button } from "../button";
-import { Field, FieldError, FieldLabel } from "../field";
+import { Field, FieldLabel } from "../field";
+import { FieldError } from "../field-error";
 import { ScreenFooter, ScreenScroll } from "../screen";
 import { BodyPartChips } from "./body-part-chips";
 

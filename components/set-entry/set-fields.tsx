@@ -4,9 +4,11 @@ import { StyleSheet, type TextInput, View } from "react-native";
 import { TEXT } from "@/constants/texts";
 import type { Unit } from "@/contract/records";
 import type { SetDraft } from "@/hooks/use-set-draft";
+import { selectOnFocus } from "@/lib/select-on-focus";
 
 import { Button } from "../button";
-import { Field, FieldError } from "../field";
+import { Field } from "../field";
+import { FieldError } from "../field-error";
 import { ScreenFooter } from "../screen";
 import { WeightField } from "../weight-field";
 
@@ -47,7 +49,7 @@ export const SetFields = ({
           ref={repsInput}
           label={TEXT.setEntry.reps}
           inputMode="numeric"
-          selectTextOnFocus
+          {...selectOnFocus(fields.reps)}
           figureSize={FIGURE_SIZE}
           value={fields.reps}
           invalid={!!errors.reps}

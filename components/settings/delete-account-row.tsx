@@ -6,7 +6,7 @@ import { deleteAccount } from "@/hooks/use-session-store";
 import { failureMessage } from "@/lib/api/failure-message";
 
 import { Button } from "../button";
-import { FieldError } from "../field";
+import { FieldError } from "../field-error";
 import { ListRow } from "../list-row";
 import { Prompt } from "../prompt";
 

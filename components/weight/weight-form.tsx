@@ -17,7 +17,7 @@ import { readBodyWeight, readDate, type WeightInput } from "@/lib/typed-input";
 
 import { Button } from "../button";
 import { Card } from "../card";
-import { FieldError } from "../field";
+import { FieldError } from "../field-error";
 import { BackHeader } from "../headers";
 import { ListRow } from "../list-row";
 import { RoundButton } from "../round-button";

@@ -11,13 +11,20 @@ import type { CapturePng } from "./png-types";
 /** Gives the view one screen pixel for each of the image's, so that a capture never rescales. */
 export const toPoints = (pixels: number): number => pixels / PixelRatio.get();
 
+const copyFolder = (): Directory => new Directory(Paths.cache, "day-image");
+
+export const discardSharedCopy = (): void => {
+  const folder = copyFolder();
+  if (folder.exists) folder.delete();
+};
+
 /**
  * The app that receives a file may read it long after the sheet has closed, so
  * it gets a copy that stays until the next one takes its place.
  */
 const namedCopy = (capture: string, fileName: string): string => {
-  const folder = new Directory(Paths.cache, "day-image");
-  if (folder.exists) folder.delete();
+  discardSharedCopy();
+  const folder = copyFolder();
   folder.create();
   const copy = new File(folder, fileName);
   // iOS gives a bare path.

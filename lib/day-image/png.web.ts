@@ -64,3 +64,6 @@ export const capturePng: CapturePng = async (picture) => {
     release: () => undefined,
   };
 };
+
+/** A browser keeps no copy. */
+export const discardSharedCopy = (): void => undefined;

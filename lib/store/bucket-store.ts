@@ -2,7 +2,7 @@ import { groupBy } from "../collections";
 import { summaryOn } from "../history";
 import { decodeBucket, encodeBucket } from "./bucket-codec";
 import { bucketOf, dateOfBucket, dayBucket, UNDATED_BUCKETS } from "./buckets";
-import { summarizeDay } from "./day-summary";
+import { hasRecords, summarizeDay } from "./day-summary";
 import { type Doc, docKey, type StoredDoc } from "./docs";
 import type { Shelf } from "./key-value";
 import {
@@ -42,7 +42,9 @@ export class BucketStore {
 
   async open(): Promise<void> {
     this.pull = await readPullState(this.shelf);
-    await this.read((await this.index.load()).map(dayBucket));
+    const { stale, lost } = await this.index.load();
+    if (lost) await this.noteDamage();
+    await this.read(stale.map(dayBucket));
     await this.hold(UNDATED_BUCKETS);
   }
 
@@ -66,7 +68,7 @@ export class BucketStore {
       const text = texts.get(bucket);
       let contents = this.held.get(bucket);
       if (!contents || contents.text !== text) {
-        contents = text === undefined ? EMPTY : await this.decode(bucket, text);
+        contents = await this.decode(bucket, text);
         this.remember(bucket, contents);
       }
       found.set(bucket, contents);
@@ -116,16 +118,28 @@ export class BucketStore {
   }
 
   /** Sets an unreadable value aside, having first arranged to pull everything again. */
-  private async decode(bucket: string, text: string): Promise<Contents> {
+  private async decode(
+    bucket: string,
+    text: string | undefined,
+  ): Promise<Contents> {
     const date = dateOfBucket(bucket);
+    if (text === undefined) {
+      if (date && hasRecords(summaryOn(this.index.history, date)))
+        await this.noteDamage();
+      return EMPTY;
+    }
     const docs = decodeBucket(text, date);
     if (docs) return { text, docs };
 
-    await this.savePull({ cursor: undefined, damaged: true });
+    await this.noteDamage();
     await this.index.announce(date ? [date] : []);
     await this.shelf.write([[`aside/${bucket}/${Date.now()}`, text]]);
     await this.shelf.remove([bucket]);
     return EMPTY;
+  }
+
+  private noteDamage(): Promise<void> {
+    return this.savePull({ cursor: undefined, damaged: true });
   }
 
   private remember(bucket: string, contents: Contents): void {

@@ -37,3 +37,6 @@ export const summarizeDay = (
     ...countUnsent(docs),
   };
 };
+
+export const hasRecords = (day: DaySummary | undefined): boolean =>
+  day !== undefined && (day.totals.sets > 0 || day.bodyWeightKg !== null);

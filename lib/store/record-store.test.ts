@@ -92,6 +92,28 @@ test("closing erases everything, and a late pull cannot bring it back", async ()
   expect(storage.values.size).toBe(0);
 });
 
+test.each(["while open", "while closed"])(
+  "a day that vanishes %s is reported once, and pulled again",
+  async (when) => {
+    const first = await openStore(storage);
+    await logSets(first, DATE);
+    await first.merge({
+      since: undefined,
+      docs: [],
+      cursor: CURSOR,
+      more: false,
+    });
+    const running = await openStore(storage);
+    storage.values.delete(storage.keyEnding(DATE));
+
+    const store = when === "while open" ? running : await openStore(storage);
+    await store.loadDays([DATE]);
+    expect([store.cursor, store.logbook().damaged]).toEqual([undefined, true]);
+    await store.acknowledgeDamage();
+    expect((await openStore(storage)).logbook().damaged).toBe(false);
+  },
+);
+
 describe.each([
   "",
   "{",

@@ -134,7 +134,11 @@ export class RecordStore {
   }
 
   acknowledgeDamage(): Promise<void> {
-    return this.inTurn(() => this.buckets.savePull({ damaged: false }));
+    return this.inTurn(async () => {
+      // A lost day's old summary would raise the alarm again at the next launch.
+      await this.buckets.index.flush();
+      await this.buckets.savePull({ damaged: false });
+    });
   }
 
   /** Waits for the writes under way and refuses later ones. */

@@ -4,7 +4,7 @@ import { compareText, groupBy } from "../collections";
 import { type DateKey, monthOf } from "../dates";
 import { type History, indexFrom, summaryOn } from "../history";
 import { dateOfBucket } from "./buckets";
-import type { DaySummary } from "./day-summary";
+import { type DaySummary, hasRecords } from "./day-summary";
 import { seal, unseal } from "./envelope";
 import type { Shelf } from "./key-value";
 import { decodeSummaries, encodeSummaries } from "./summary-codec";
@@ -35,21 +35,27 @@ export class SummaryIndex {
     return this.unwritten.size;
   }
 
-  /** Loads the trusted summaries, and gives the dates that must be summarized anew. */
-  async load(): Promise<DateKey[]> {
+  /**
+   * Loads the trusted summaries. `stale` dates must be summarized anew, and
+   * `lost` says that a summarized day's records have vanished.
+   */
+  async load(): Promise<{ stale: DateKey[]; lost: boolean }> {
     const names = await this.shelf.names();
     const months = await this.shelf.read(names.filter(isIndexName));
-    const dates = names.flatMap((name) => dateOfBucket(name) ?? []);
-    const journal = new Set((await this.readJournal()) ?? dates);
+    const summaries = [...months.values()].flatMap(decodeSummaries);
+    const stale = new Set(names.flatMap((name) => dateOfBucket(name) ?? []));
+    const journal = new Set((await this.readJournal()) ?? stale);
+    const lost = summaries
+      .filter((day) => !stale.has(day.date) && hasRecords(day))
+      .map(({ date }) => date);
 
-    const missing = new Set(dates);
-    this.history = [...months.values()]
-      .flatMap(decodeSummaries)
-      .filter(({ date }) => !journal.has(date) && missing.delete(date))
+    this.history = summaries
+      .filter(({ date }) => !journal.has(date) && stale.delete(date))
       .sort((a, b) => compareText(a.date, b.date));
 
-    for (const date of [...journal, ...missing]) this.unwritten.add(date);
-    return [...missing];
+    for (const date of [...journal, ...stale, ...lost])
+      this.unwritten.add(date);
+    return { stale: [...stale], lost: lost.length > 0 };
   }
 
   /** Call before changing the records of these dates. */

@@ -40,6 +40,32 @@ test("exercises that were just logged can be dragged, twice over", async ({
   await expect(names(page)).toHaveText(["Bench Press", "Deadlift", "Squat"]);
 });
 
+test("on a long, scrolled day a drag lands where it is dropped", async ({
+  page,
+  createAccount,
+}) => {
+  await signIn(
+    page,
+    await createAccount([
+      ...threeExercises(6),
+      aSet({ exerciseId: "lib-pull-up" }),
+    ]),
+  );
+  await tap(page, "Log today");
+  await addExercise(page, "Crunch", "0", "20");
+  for (let count = 0; count < 4; count++)
+    await button(page, "Repeat set").nth(3).tap();
+  await button(page, "Add set").last().scrollIntoViewIfNeeded();
+  await holdAndDrag(names(page).last(), -250);
+  await expect(names(page)).toHaveText([
+    "Bench Press",
+    "Squat",
+    "Deadlift",
+    "Crunch",
+    "Pull-Up",
+  ]);
+});
+
 test("a swipe deletes a set and Undo brings it back, while a short one does nothing", async ({
   page,
   createAccount,

@@ -137,6 +137,20 @@ test("a weight is logged on the date chosen in the system's picker", async () =>
   await expectText("weight-row", /1 May 2026.*72\.4 kg/);
 });
 
+test("a pre-filled number is selected as its field takes the focus", async () => {
+  await logBenchPress();
+  await press("Add set");
+  const setSelection = jest.fn();
+  for (const label of ["Weight", "Reps"])
+    fireEvent(screen.getByLabelText(label), "focus", {
+      currentTarget: { setSelection },
+    });
+  expect(setSelection.mock.calls).toEqual([
+    [0, 4],
+    [0, 1],
+  ]);
+});
+
 test("Set Entry clears a keyboard that was opened for the search", async () => {
   const keyboard = (event: string) =>
     act(async () =>
