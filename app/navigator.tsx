@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { toast } from "sonner-native";
 
 import { TabBar } from "@/components/tab-bar";
 import { useTheme } from "@/hooks/use-theme";
@@ -39,10 +40,17 @@ const Tabs = (): ReactElement => (
 
 export const Navigator = (): ReactElement => {
   const { colors, dark } = useTheme();
+  const depth = useRef(0);
   const animation = useReducedMotion() ? "none" : "default";
 
   return (
     <NavigationContainer
+      onStateChange={(state) => {
+        const index = state?.index ?? 0;
+        // A toast would cover the fields of the screen that opens.
+        if (index > depth.current) toast.dismiss();
+        depth.current = index;
+      }}
       documentTitle={{ enabled: false }}
       theme={{
         ...DefaultTheme,

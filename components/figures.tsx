@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GAP } from "@/constants/theme";
@@ -45,15 +45,30 @@ export const Figure = ({
   </View>
 );
 
+type FigureRowProps = {
+  children: ReactNode;
+  /** Two to a line, so that four never leave one alone. */
+  paired?: boolean;
+};
+
 /** Spreads figures across a card, and wraps them when they do not fit. */
 export const FigureRow = ({
   children,
-}: {
-  children: ReactNode;
-}): ReactElement => <View style={styles.row}>{children}</View>;
+  paired,
+}: FigureRowProps): ReactElement => (
+  <View style={styles.row}>
+    {paired
+      ? Children.map(
+          children,
+          (figure) => figure && <View style={styles.half}>{figure}</View>,
+        )
+      : children}
+  </View>
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+  half: { flexGrow: 1, minWidth: "40%" },
   figure: { flexGrow: 1, alignItems: "center", gap: 2 },
   amount: { flexDirection: "row", alignItems: "baseline", gap: 3 },
 });

@@ -12,7 +12,13 @@ type HeaderProps = { title: string; action?: ReactNode };
 
 export const TabHeader = ({ title, action }: HeaderProps): ReactElement => (
   <View style={[styles.header, styles.tab]}>
-    <Text variant="heading" role="heading" maxScale={1.15} style={styles.grow}>
+    <Text
+      variant="heading"
+      size={24}
+      role="heading"
+      maxScale={1.15}
+      style={styles.grow}
+    >
       {title}
     </Text>
     {action}
@@ -58,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER - 5,
     paddingVertical: 4,
   },
-  tab: { minHeight: 64, paddingHorizontal: GUTTER },
+  tab: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 10 },
   grow: { flex: 1 },
   side: { flexGrow: 1, flexBasis: TOUCH_SIZE },
   end: { alignItems: "flex-end" },

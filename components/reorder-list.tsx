@@ -7,10 +7,10 @@ import type { FlatList } from "react-native-gesture-handler";
 
 import { TEXT } from "@/constants/texts";
 import { GUTTER, RADIUS } from "@/constants/theme";
+import { useDragSupport } from "@/hooks/use-drag-support";
 import { moveItem } from "@/lib/collections";
 import { haptics } from "@/lib/haptics";
 
-import { DRAG_LIST_PROPS } from "./drag-support";
 import { ListRow } from "./list-row";
 
 type Reorderable<T> = {
@@ -43,6 +43,7 @@ export const ReorderList = <T,>({
   // Shown while the new order is being saved, so that the row does not spring back first.
   const [dropped, setDropped] = useState<T[]>();
   const [holding, setHolding] = useState(false);
+  const support = useDragSupport(holding);
 
   return (
     <DraggableFlatList
@@ -62,7 +63,7 @@ export const ReorderList = <T,>({
         setDropped(data);
         void onReorder(data).then(() => setDropped(undefined));
       }}
-      {...DRAG_LIST_PROPS}
+      {...support}
       {...props}
     />
   );

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingVertical: 4,
+    padding: 4,
     borderRadius: RADIUS - 4,
   },
   chip: { paddingHorizontal: 14, borderWidth: 1.5, borderRadius: TOUCH_SIZE },

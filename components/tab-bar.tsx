@@ -46,7 +46,7 @@ export const TabBar = ({
         style={styles.tab}
         onPress={() => {
           haptics.select();
-          navigation.navigate(name);
+          navigation.navigate(name, route.params);
         }}
       >
         <Icon name={ICONS[name]} size={23} tone={tone} />

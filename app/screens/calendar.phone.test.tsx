@@ -1,9 +1,16 @@
-import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { Dimensions, View } from "react-native";
-import { GestureDetector, GestureHandlerRootView, State } from "react-native-gesture-handler";
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  State,
+} from "react-native-gesture-handler";
 // From source, like the library itself under these presets.
 import { fireGestureHandler } from "react-native-gesture-handler/src/jestUtils";
 
@@ -16,9 +23,14 @@ import { logSets, openStore } from "@/test/support/memory-device";
 import { CalendarScreen } from "./calendar";
 import { YearScreen } from "./year";
 
-jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
-jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: null }] }));
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ timeZone: null }],
+}));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   notificationAsync: jest.fn(async () => {}),
@@ -43,8 +55,13 @@ const gesture = async (index, event, state = State.END) => {
   await settle();
 };
 const swipe = (share, velocityX = 0, state = State.END) =>
-  gesture(0, { absoluteX: share * Dimensions.get("window").width, velocityX }, state);
-const expectText = (id, text) => expect(screen.getByTestId(id)).toHaveTextContent(text);
+  gesture(
+    0,
+    { absoluteX: share * Dimensions.get("window").width, velocityX },
+    state,
+  );
+const expectText = (id, text) =>
+  expect(screen.getByTestId(id)).toHaveTextContent(text);
 
 let store;
 beforeEach(async () => {
@@ -71,13 +88,20 @@ beforeEach(async () => {
 });
 
 test("a screen reader finds the days of the month in view, and opens one", async () => {
-  expect(screen.getAllByText("15", { includeHiddenElements: true })).toHaveLength(2);
+  expect(
+    screen.getAllByText("15", { includeHiddenElements: true }),
+  ).toHaveLength(2);
   expect(screen.getAllByText("15")).toHaveLength(1);
-  expect(screen.getByHintText("Today")).toHaveAccessibleName("Sunday 10 May 2026");
+  expect(screen.getByHintText("Today")).toHaveAccessibleName(
+    "Sunday 10 May 2026",
+  );
   expect(screen.getByTestId(`day-${may(11)}`)).toBeDisabled();
 
   await press("Saturday 9 May 2026, trained, weight logged");
-  expect(navigation.getCurrentRoute()).toMatchObject({ name: "Day", params: { date: may(9) } });
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: "Day",
+    params: { date: may(9) },
+  });
 });
 
 test("a long drag or a flick turns the month, and nothing else does", async () => {
@@ -108,17 +132,23 @@ test("a save redraws nothing out of sight, and is celebrated once on return", as
   await press("Sunday 10 May 2026");
   await act(() => logSets(store, may(10)));
   await settle();
-  expect(screen.getByTestId("current-streak", { includeHiddenElements: true })).toHaveTextContent("2");
+  expect(
+    screen.getByTestId("current-streak", { includeHiddenElements: true }),
+  ).toHaveTextContent("2");
   expect(Haptics.notificationAsync).not.toHaveBeenCalled();
 
   await leaveDay();
   expectText("current-streak", "3");
-  expect(screen.getByTestId("streak-gain", { includeHiddenElements: true })).toHaveTextContent("+1");
+  expect(
+    screen.getByTestId("streak-gain", { includeHiddenElements: true }),
+  ).toHaveTextContent("+1");
 
   await press("Sunday 10 May 2026, trained");
   await act(() => logSets(store, may(10)));
   await leaveDay();
-  expect(screen.queryByTestId("streak-gain", { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByTestId("streak-gain", { includeHiddenElements: true }),
+  ).toBeNull();
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
 });
 

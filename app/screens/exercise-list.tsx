@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DRAG_HANDLE_STYLE } from "@/components/drag-support";
 import { BodyPartChips } from "@/components/exercises/body-part-chips";
 import { ExerciseMenu } from "@/components/exercises/exercise-menu";
 import { ExerciseRow } from "@/components/exercises/exercise-row";
@@ -16,7 +15,7 @@ import {
 import { Screen } from "@/components/screen";
 import { Text } from "@/components/text";
 import { TEXT } from "@/constants/texts";
-import { GAP, TOUCH_SIZE } from "@/constants/theme";
+import { GAP } from "@/constants/theme";
 import type { BodyPart } from "@/contract/records";
 import { saveEdit } from "@/hooks/save-edit";
 import { useLogbook } from "@/hooks/use-logbook";
@@ -63,12 +62,7 @@ export const ExerciseListScreen = (): ReactElement => {
             onLongPress={drag}
             onPress={() => setChosenId(item.id)}
           >
-            <View
-              testID="drag-handle"
-              style={[styles.handle, DRAG_HANDLE_STYLE]}
-            >
-              <Icon name="reorder-three" size={26} tone="muted" />
-            </View>
+            <Icon name="reorder-three" size={26} tone="muted" />
           </ExerciseRow>
         )}
       />
@@ -87,10 +81,4 @@ export const ExerciseListScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   head: { gap: 8, paddingBottom: GAP },
-  handle: {
-    width: TOUCH_SIZE,
-    alignSelf: "stretch",
-    alignItems: "center",
-    justifyContent: "center",
-  },
 });

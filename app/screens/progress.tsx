@@ -9,8 +9,8 @@ import { SummaryCard } from "@/components/progress/summary-card";
 import { Screen, ScreenScroll } from "@/components/screen";
 import { Segmented } from "@/components/segmented";
 import { TEXT } from "@/constants/texts";
+import { useIsCramped } from "@/hooks/use-card-width";
 import { useFocusedLogbook } from "@/hooks/use-focused-logbook";
-import { useFontScale } from "@/hooks/use-font-scale";
 import { useToday } from "@/hooks/use-today";
 import { recentExercises } from "@/lib/history";
 import {
@@ -42,7 +42,7 @@ export const ProgressScreen = ({
   const catalog = useFocusedLogbook((logbook) => logbook.catalog);
   const unit = useFocusedLogbook((logbook) => logbook.unit);
   const today = useToday();
-  const largeText = useFontScale() > 1.05;
+  const cramped = useIsCramped();
 
   const chosenId = route.params?.exerciseId;
   const exercise = useMemo(
@@ -73,7 +73,7 @@ export const ProgressScreen = ({
       <ScreenScroll>
         <Segmented
           role="tab"
-          chips={largeText}
+          chips={cramped}
           label={TEXT.progress.metricsLabel}
           choices={METRIC_CHOICES}
           value={metric}
@@ -90,11 +90,6 @@ export const ProgressScreen = ({
             <Icon name="chevron-forward" tone="muted" />
           </ExerciseRow>
         )}
-        <SummaryCard
-          series={series}
-          unit={unit}
-          lowIsBest={metric === "bodyWeight"}
-        />
         <Segmented
           role="tab"
           label={TEXT.progress.rangeLabel}
@@ -106,6 +101,12 @@ export const ProgressScreen = ({
           series={series}
           display={display}
           caption={series.scale === "reps" ? repsCaption : undefined}
+        />
+
+        <SummaryCard
+          series={series}
+          unit={unit}
+          lowIsBest={metric === "bodyWeight"}
         />
       </ScreenScroll>
     </Screen>

@@ -2,7 +2,7 @@ import { TEXT } from "@/constants/texts";
 import type { WorkoutSet } from "@/lib/day";
 import { markSetDeleted } from "@/lib/edits/sets";
 
-import { deleteWithUndo } from "../toasts";
+import { deleteWithUndo } from "../undo-toast";
 
 export const deleteSet = (
   set: Pick<WorkoutSet, "date" | "id">,

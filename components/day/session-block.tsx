@@ -15,7 +15,6 @@ import { formatLift } from "@/lib/format";
 
 import { BodyPartBadge } from "../body-part-badge";
 import { Button } from "../button";
-import { DRAG_HANDLE_STYLE } from "../drag-support";
 import { HOLD_TO_DRAG_MS, LIFTED_STYLE } from "../reorder-list";
 import { RoundButton } from "../round-button";
 import { Text } from "../text";
@@ -63,7 +62,7 @@ const Block = ({
           tabIndex={-1}
           delayLongPress={HOLD_TO_DRAG_MS}
           onLongPress={onDrag}
-          style={[styles.handle, DRAG_HANDLE_STYLE]}
+          style={styles.handle}
         >
           <BodyPartBadge bodyPart={exercise.bodyPart} />
           <Text

@@ -17,7 +17,7 @@ import { Button } from "../button";
 import { EmptyState } from "../empty-state";
 import { ListRow } from "../list-row";
 import { Sheet } from "../sheet";
-import { deleteWithUndo } from "../toasts";
+import { deleteWithUndo } from "../undo-toast";
 
 type ExerciseMenuProps = {
   exercise: Exercise;

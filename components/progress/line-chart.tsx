@@ -1,6 +1,6 @@
 import { minIndex } from "d3-array";
 import { type ReactElement, useMemo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, {
   Circle,
@@ -11,7 +11,8 @@ import Svg, {
 } from "react-native-svg";
 
 import { TEXT } from "@/constants/texts";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/constants/theme";
+import { GUTTER } from "@/constants/theme";
+import { useCardWidth } from "@/hooks/use-card-width";
 import { useTheme } from "@/hooks/use-theme";
 import { formatDate } from "@/lib/dates";
 import { formatNumber } from "@/lib/format";
@@ -43,8 +44,7 @@ export const LineChart = ({
   onSelect,
 }: LineChartProps): ReactElement => {
   const { colors } = useTheme();
-  const width =
-    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 4 * GUTTER;
+  const width = useCardWidth() - 2 * GUTTER;
 
   const { frame, spots, gridLines, linePath, areaPath } = useMemo(() => {
     const axis = fitAxis(

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { TEXT } from "@/constants/texts";
 import type { Unit } from "@/contract/records";
+import { useCardWidth } from "@/hooks/use-card-width";
 import { withSign } from "@/lib/format";
 import type { Series } from "@/lib/progress/series";
 import { displayFor, summarize, type Summary } from "@/lib/progress/summary";
@@ -11,11 +12,14 @@ import { Figure, FigureRow } from "../figures";
 
 type SummaryCardProps = { series: Series; unit: Unit; lowIsBest: boolean };
 
+const FOUR_FIGURES_WIDTH = 400;
+
 export const SummaryCard = ({
   series: { points, scale, allTime },
   unit,
   lowIsBest,
 }: SummaryCardProps): ReactElement => {
+  const narrow = useCardWidth() < FOUR_FIGURES_WIDTH;
   const summary = summarize(points);
   const display = displayFor(scale, unit);
   const ever = allTime && displayFor(allTime.scale, unit);
@@ -25,7 +29,7 @@ export const SummaryCard = ({
 
   return (
     <Card>
-      <FigureRow>
+      <FigureRow paired={narrow && (lowIsBest || !!ever)}>
         <Figure
           testID="progress-current"
           value={shown("current")}

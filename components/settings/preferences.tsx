@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { TEXT } from "@/constants/texts";
 import type { Settings, Unit, WeekStart } from "@/contract/records";
 import { saveEdit } from "@/hooks/save-edit";
-import { useFontScale } from "@/hooks/use-font-scale";
+import { useIsCramped } from "@/hooks/use-card-width";
 import { useLogbook } from "@/hooks/use-logbook";
 import { changeSettings } from "@/lib/edits/settings";
 
@@ -27,7 +27,7 @@ const change = (settings: Partial<Settings>): void =>
 export const Preferences = (): ReactElement => {
   const unit = useLogbook((logbook) => logbook.unit);
   const weekStart = useLogbook((logbook) => logbook.weekStart);
-  const control = { width: useFontScale() > 1.2 ? "100%" : 148 } as const;
+  const control = { width: useIsCramped() ? "100%" : 148 } as const;
 
   return (
     <SettingsGroup title={TEXT.settings.preferences}>

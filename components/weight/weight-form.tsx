@@ -9,9 +9,9 @@ import { useFormUnit } from "@/hooks/use-form-unit";
 import { useLogbook } from "@/hooks/use-logbook";
 import { useSaveAndLeave } from "@/hooks/use-save-and-leave";
 import { useToday } from "@/hooks/use-today";
-import { deleteWeight, saveWeight } from "@/lib/edits/weights";
+import { markWeightDeleted, saveWeight } from "@/lib/edits/weights";
 import { formatMeasure } from "@/lib/format";
-import { type WeighIn, weighInOn } from "@/lib/history";
+import { weighInOn } from "@/lib/history";
 import type { StackRoutes } from "@/lib/routes";
 import { readBodyWeight, readDate, type WeightInput } from "@/lib/typed-input";
 
@@ -23,7 +23,7 @@ import { ListRow } from "../list-row";
 import { RoundButton } from "../round-button";
 import { ScreenFooter, ScreenScroll } from "../screen";
 import { Text } from "../text";
-import { deleteWithUndo } from "../toasts";
+import { deleteWithUndo } from "../undo-toast";
 import { WeightField } from "../weight-field";
 import { DateInput } from "./date-input";
 
@@ -69,13 +69,13 @@ export const WeightForm = ({
       },
     );
   };
-  const remove = (old: WeighIn): void =>
+  const remove = (): void =>
     void saveAndLeave(
       () =>
         deleteWithUndo(
           TEXT.weight.deleted,
-          deleteWeight(old.date),
-          saveWeight(old),
+          markWeightDeleted(openedOn, true),
+          markWeightDeleted(openedOn, false),
         ),
       navigation.goBack,
     );
@@ -90,7 +90,7 @@ export const WeightForm = ({
               icon="trash-outline"
               tone="danger"
               label={TEXT.common.delete}
-              onPress={() => remove(edited)}
+              onPress={remove}
             />
           )
         }

@@ -1,6 +1,6 @@
 import type { BodyPart } from "@/contract/records";
 
-import { counted } from "./counted";
+import { counted, deletedCount } from "./counted";
 
 export const bodyParts: Record<BodyPart, string> = {
   chest: "Chest",
@@ -29,7 +29,7 @@ export const exercises = {
   hidden: "Hidden",
   custom: "Custom",
   unknown: "Unknown exercise",
-  deleted: "Exercise deleted",
+  deleted: deletedCount("exercise"),
   noMatch: "No exercise by that name",
   create: (name: string): string => `Create “${name}”`,
   unhideNamed: (name: string): string => `Unhide “${name}”`,

@@ -1,3 +1,5 @@
+import { deletedCount } from "./counted";
+
 export const day = {
   title: "Day",
   volume: "Volume",
@@ -12,7 +14,7 @@ export const day = {
     `Set ${position}, ${lift}`,
   editHint: "Edits this set",
   move: (name: string): string => `Reorder ${name}`,
-  setDeleted: "Set deleted",
+  setDeleted: deletedCount("set"),
   dayFull: (limit: number): string => `A day holds at most ${limit} sets`,
 };
 
@@ -32,7 +34,7 @@ export const setEntry = {
   firstTime: "No earlier sessions",
   bodyweightHint: "For a bodyweight set, enter 0 as the weight.",
   editing: (position: number, date: string): string =>
-    `Set ${position} · ${date}`,
+    `Edit set ${position} · ${date}`,
 };
 
 export const weight = {
@@ -41,7 +43,7 @@ export const weight = {
   field: "Body weight",
   date: "Date",
   saved: "Weight saved",
-  deleted: "Weight deleted",
+  deleted: deletedCount("weight"),
   replaces: (weight: string): string =>
     `Saving replaces this date's ${weight}.`,
   emptyTitle: "No weight logged yet",

@@ -21,8 +21,8 @@ export const progress = {
   totalReps: "Total reps",
   tooFewDays: "Log at least two days to see a graph.",
   gaps: {
-    highReps:
-      "Only sets of 1–12 reps count towards an estimated 1RM, so a day without one has no point.",
+    noEstimate:
+      "Only weighted sets of 1–12 reps count towards an estimated 1RM, so a day without one has no point.",
     bodyweightOnly:
       "This exercise has only bodyweight sets, so there is no weight to estimate a 1RM from.",
     outOfRange: "Nothing was logged in this range. Try a longer one.",

@@ -12,7 +12,7 @@ import {
   plusMonths,
 } from "../dates";
 import { between, type History } from "../history";
-import { isTrainingDay } from "../streaks";
+import { hasRecords } from "../store/day-summary";
 import { EARLIEST_DATE } from "../typed-input";
 
 export const FIRST_MONTH = monthOf(EARLIEST_DATE);
@@ -60,7 +60,7 @@ export const placeInWeek = (date: DateKey, weekStart: WeekStart): number =>
 export const lastMonthToShow = (history: History, today: DateKey): MonthKey =>
   monthOf(
     between(history, today, plusDays(today, MAX_DAYS_AHEAD))
-      .filter((day) => isTrainingDay(day) || day.bodyWeightKg !== null)
+      .filter(hasRecords)
       .at(-1)?.date ?? today,
   );
 

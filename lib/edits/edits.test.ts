@@ -14,7 +14,7 @@ import {
   orderExercises,
 } from "./exercises";
 import { correctSet, markSetDeleted, orderDay, repeatLastSet } from "./sets";
-import { saveWeight } from "./weights";
+import { markWeightDeleted, saveWeight } from "./weights";
 
 const DATE = "2026-05-05";
 
@@ -128,6 +128,16 @@ test("hiding keeps an exercise's place, and reordering keeps it hidden", async (
 
   expect(other().map(({ id }) => id)).toEqual(before.toReversed());
   expect(other().at(-2).hidden).toBe(true);
+});
+
+test("undoing a weight's deletion leaves a newer entry alone", async () => {
+  await store.apply(saveWeight({ date: DATE, weightKg: 72 }));
+  await store.apply(markWeightDeleted(DATE, true));
+  await store.apply(saveWeight({ date: DATE, weightKg: 75 }));
+  await store.apply(markWeightDeleted(DATE, false));
+  expect(weighIns(store.logbook().history)).toEqual([
+    { date: DATE, weightKg: 75 },
+  ]);
 });
 
 test("a kill while a weight moves to another date never loses it", async () => {

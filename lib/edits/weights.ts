@@ -2,16 +2,16 @@ import { weightId } from "@/contract/doc-ids";
 
 import type { DateKey } from "../dates";
 import type { WeighIn } from "../history";
-import { type Doc, liveDocsOf } from "../store/docs";
+import { type Doc, docsOf } from "../store/docs";
 import type { Edit } from "../store/record-store";
 
-export const deleteWeight = (date: DateKey): Edit => ({
+/** Deletes a date's entry, or with `false` brings it back unless a new one has taken its place. */
+export const markWeightDeleted = (date: DateKey, deleted: boolean): Edit => ({
   dates: [date],
   plan: ({ docsOn }) =>
-    liveDocsOf(docsOn(date) ?? [], "weights").map((doc) => ({
-      ...doc,
-      deleted: true,
-    })),
+    docsOf(docsOn(date) ?? [], "weights")
+      .filter((doc) => doc.deleted !== deleted)
+      .map((doc) => ({ ...doc, deleted })),
 });
 
 /** With `movedFrom` on another date, that date's entry goes. */
@@ -28,6 +28,8 @@ export const saveWeight = (
       date,
       weightKg,
     },
-    ...(movedFrom === date ? [] : deleteWeight(movedFrom).plan(logbook, now)),
+    ...(movedFrom === date
+      ? []
+      : markWeightDeleted(movedFrom, true).plan(logbook, now)),
   ],
 });

@@ -19,6 +19,13 @@ test.each([
   ["pull ups", "Pull-Up"],
   ["chest dips", "Chest Dip"],
   ["dumbell curl", "Dumbbell Curl"],
+  ["bicep curl", "Barbell Curl"],
+  ["barbell bench press", "Bench Press"],
+  ["back squat", "Squat"],
+  ["military press", "Overhead Press"],
+  ["OHP", "Overhead Press"],
+  ["rdl", "Romanian Deadlift"],
+  ["db press", "Dumbbell Bench Press"],
   ["lat pull", "Lat Pulldown"],
 ])("%j finds %s first", (query, name) => {
   expect(names(query)[0]).toBe(name);

@@ -1,5 +1,7 @@
 import Fuse from "fuse.js";
 
+import { EXERCISE_KEYWORDS } from "@/constants/exercise-keywords";
+
 import type { Exercise } from "./catalog";
 import { nameKey } from "./names";
 
@@ -35,10 +37,13 @@ export const exerciseSearch = (
 ): ((query: string) => Exercise[]) => {
   const entries = exercises.map((exercise) => {
     const words = wordsOf(exercise.name);
+    const keywords = EXERCISE_KEYWORDS.flatMap(([pattern, extra]) =>
+      pattern.test(exercise.name) ? extra : [],
+    );
     // Joined, so that "pullup" and "dead lift" match too.
     return {
       exercise,
-      words: [...words, ...wordsOf(exercise.bodyPart)],
+      words: [...words, ...wordsOf([exercise.bodyPart, ...keywords].join(" "))],
       joined: words.join(""),
     };
   });

@@ -95,7 +95,7 @@ test("a best falls back once its typo is fixed or deleted", async () => {
 
 test("a day with only 13 reps has no 1RM point, and the series says why", async () => {
   await logSets(store, "2026-06-01", { weightKg: 80, reps: 13 });
-  expect(series("oneRepMax")).toMatchObject({ points: [], gap: "highReps" });
+  expect(series("oneRepMax")).toMatchObject({ points: [], gap: "noEstimate" });
 });
 
 test("an exercise with only bodyweight sets plots reps", async () => {

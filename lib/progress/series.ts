@@ -31,7 +31,7 @@ export type Series = {
   /** Under Max weight, the best of any date. */
   allTime?: { value: number; scale: Scale };
   /** Why days that were logged have no point. */
-  gap?: "highReps" | "bodyweightOnly" | "outOfRange";
+  gap?: "noEstimate" | "bodyweightOnly" | "outOfRange";
 };
 
 type Query = {
@@ -75,10 +75,8 @@ export const buildSeries = (history: History, query: Query): Series => {
     const points = plot("oneRepMaxKg").filter(({ value }) => value > 0);
     if (bodyweightOnly)
       return { points, scale: "measure", gap: "bodyweightOnly" };
-    const leftOut = days.some(
-      (day) => day.maxWeightKg > 0 && day.oneRepMaxKg === 0,
-    );
-    return { points, scale: "measure", gap: leftOut ? "highReps" : gap };
+    const leftOut = points.length < days.length;
+    return { points, scale: "measure", gap: leftOut ? "noEstimate" : gap };
   }
 
   const scale = bodyweightOnly ? "reps" : "load";

@@ -8,7 +8,7 @@ import {
 } from "@/test/support/memory-device";
 
 import { changeSettings } from "../edits/settings";
-import { deleteWeight, saveWeight } from "../edits/weights";
+import { markWeightDeleted, saveWeight } from "../edits/weights";
 
 const DATE = "2026-05-05";
 const CURSOR = "2026-05-05T10:00:00.000Z";
@@ -67,7 +67,7 @@ test("each change is later than the last, even as the clock runs backwards", asy
   let clock = 5000;
   const store = await openStore(storage, { now: () => (clock -= 1000) });
   await store.apply(saveWeight({ date: DATE, weightKg: 70 }));
-  await store.apply(deleteWeight(DATE));
+  await store.apply(markWeightDeleted(DATE, true));
   await store.apply(saveWeight({ date: DATE, weightKg: 71 }));
   expect(await store.pending(10)).toMatchObject([
     { weightKg: 71, deleted: false, updatedAt: 4002 },

@@ -1,5 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
+import { expectNothingSerious, scaleText } from "./support/access";
 import { day, expectMonth, setsOn } from "./support/calendar";
 import { aWeight, daysAgo, expect, signIn, test } from "./support/fixtures";
 import { button, shown, tap } from "./support/steps";
@@ -36,14 +35,7 @@ for (const [colorScheme, history] of [
   }) => {
     await page.emulateMedia({ colorScheme });
     await signIn(page, await createAccount(history()));
-    await onEachView(page, async () => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(
-        violations.filter(({ impact }) =>
-          ["serious", "critical"].includes(impact),
-        ),
-      ).toEqual([]);
-    });
+    await onEachView(page, () => expectNothingSerious(page));
   });
 }
 
@@ -73,14 +65,10 @@ test("screen readers and the keyboard meet only the month in view", async ({
 for (const scale of [1, 2]) {
   test(`no text is cut off at 320 points and ${scale * 100}% text`, async ({
     page,
-    context,
     createAccount,
   }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    const session = await context.newCDPSession(page);
-    await session.send("Page.setFontSizes", {
-      fontSizes: { standard: 16 * scale },
-    });
+    await scaleText(page, scale);
     const account = await createAccount();
     await signIn(page, account);
     await expect(

@@ -83,6 +83,42 @@ test("a swipe deletes a set and Undo brings it back, while a short one does noth
   await expect(rows).toHaveText([/× 10/, /× 5/]);
 });
 
+test("one Undo takes back a run of deletions, and never covers a form", async ({
+  page,
+  createAccount,
+}) => {
+  await signIn(
+    page,
+    await createAccount([1, 2, 3, 4].map((reps) => aSet({ reps }))),
+  );
+  await tap(page, "Log today");
+  const rows = page.getByTestId("set-row");
+  for (const message of ["1 set deleted", "2 sets deleted", "3 sets deleted"]) {
+    await dragFinger(rows.first(), { dx: -170 });
+    await expect(page.getByRole("alert")).toHaveText(message);
+  }
+  await tap(page, "Undo");
+  await expect(rows).toHaveCount(4);
+
+  for (let round = 0; round < 2; round++) {
+    await dragFinger(rows.first(), { dx: -170 });
+    await expect(page.getByRole("alert")).toHaveText(["1 set deleted"]);
+    await tap(page, "Add set");
+    await expect(button(page, "Undo")).toBeHidden();
+    await tap(page, "Back");
+  }
+});
+
+test("a finger that starts on an exercise's name scrolls the day", async ({
+  page,
+  createAccount,
+}) => {
+  await signIn(page, await createAccount(threeExercises(6)));
+  await tap(page, "Log today");
+  await dragFinger(names(page).nth(1), { dy: -400 });
+  await expect(names(page).first()).not.toBeInViewport();
+});
+
 test("a mouse swipes and drags too", async ({ openDevice, createAccount }) => {
   const page = await openDevice();
   await signIn(page, await createAccount(threeExercises()));

@@ -73,10 +73,7 @@ test("the list reorders by drag and by menu, and the order lasts", async ({
   await signIn(page, await createAccount());
   await openPicker(page);
   await tap(page, "Edit list");
-  await holdAndDrag(
-    button(page, "Decline Bench Press").getByTestId("drag-handle"),
-    -130,
-  );
+  await holdAndDrag(button(page, "Decline Bench Press"), -130);
   await expect(page.getByRole("button").nth(1)).toHaveAccessibleName(
     "Decline Bench Press",
   );

@@ -1,6 +1,6 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
+import { expectNothingSerious, scaleText } from "./support/access";
 import {
   anExercise,
   aNote,
@@ -59,16 +59,7 @@ const brokenTexts = (page: Page) =>
   });
 
 const expectFinished = async (page: Page, where: string) => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(
-    ({ impact }) => impact === "serious" || impact === "critical",
-  );
-  expect
-    .soft(
-      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-      where,
-    )
-    .toEqual([]);
+  await expectNothingSerious(page, where);
   expect.soft(await brokenTexts(page), where).toEqual([]);
 };
 
@@ -105,10 +96,7 @@ for (const [colorScheme, width, height, textPercent] of [
       viewport: { width, height },
       reducedMotion: "reduce",
     });
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send("Page.setFontSizes", {
-      fontSizes: { standard: (16 * textPercent) / 100 },
-    });
+    await scaleText(page, textPercent / 100);
 
     await page.goto("/");
     await tap(page, "Sign in");

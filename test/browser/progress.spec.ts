@@ -43,7 +43,7 @@ test("each tab sums up its range, starting on the exercise trained last", async 
   await tap(page, "Estimated 1RM", "1Y");
   await expectSummary(page, ["143.0", "143.0", "+3.0"]);
 
-  await tap(page, "Exercise: Squat", "Bench Press");
+  await tap(page, "Exercise: Squat", "Bench Press", "Calendar", "Progress");
   await expectSummary(page, ["80.0", "80.0", "0.0"]);
   await tap(page, "Body weight");
   await expectSummary(page, ["72.4", "71.5", "-0.6"]);

@@ -1,8 +1,6 @@
-import { AxeBuilder } from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
-
 import { EXERCISE_LIBRARY } from "@/constants/exercise-library";
 
+import { expectNothingSerious, scaleText } from "./support/access";
 import { aSet, aWeight, expect, test } from "./support/fixtures";
 import {
   dayImage,
@@ -23,15 +21,6 @@ const longDay = () => [
       ),
     ),
 ];
-
-const expectNothingSerious = async (page: Page) => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(
-      ({ impact }) => impact === "serious" || impact === "critical",
-    ),
-  ).toEqual([]);
-};
 
 test("a long day is summed up, and Tall holds every set", async ({
   page,
@@ -59,10 +48,7 @@ for (const [width, height, textSize, colorScheme] of [
     openDevice,
   }) => {
     const page = await openDevice({ viewport: { width, height }, colorScheme });
-    const session = await page.context().newCDPSession(page);
-    await session.send("Page.setFontSizes", {
-      fontSizes: { standard: textSize },
-    });
+    await scaleText(page, textSize / 16);
     await openPreview(page, await createAccount(longDay()));
 
     for (const size of ["Post", "Square", "Story"]) {

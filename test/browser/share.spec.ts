@@ -1,3 +1,4 @@
+import { scaleText } from "./support/access";
 import {
   aDayOrder,
   aNote,
@@ -88,8 +89,7 @@ test("the pixels are the same on any phone", async ({
     colorScheme: "dark",
     locale: "ar-EG",
   });
-  const session = await other.context().newCDPSession(other);
-  await session.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+  await scaleText(other, 2);
   await openPreview(page, account);
   await openPreview(other, account);
 

@@ -71,6 +71,12 @@ const logBenchPress = async () => {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2026, 4, 5, 18) });
+  // The drag list uses a deprecated module, and the sheet finds no native view under Jest.
+  jest
+    .spyOn(console, "warn")
+    .mockImplementation((message) =>
+      expect(message).toMatch(/^InteractionManager|scrollable node/),
+    );
   await AsyncStorage.clear();
   // After the sign-up, the phone is offline.
   globalThis.fetch = jest
@@ -149,6 +155,19 @@ test("a pre-filled number is selected as its field takes the focus", async () =>
     [0, 4],
     [0, 1],
   ]);
+});
+
+test("an exercise is hidden from its bottom sheet", async () => {
+  await press(
+    "Log today",
+    "Add exercise",
+    "Edit list",
+    "Floor Press",
+    "Hide",
+    "Back",
+  );
+  expect(await screen.findByLabelText("Bench Press")).toBeTruthy();
+  expect(screen.queryByLabelText("Floor Press")).toBeNull();
 });
 
 test("Set Entry clears a keyboard that was opened for the search", async () => {

@@ -14,7 +14,7 @@ import {
   repeatLastSet,
 } from "@/lib/edits/sets";
 import { changeSettings } from "@/lib/edits/settings";
-import { deleteWeight, saveWeight } from "@/lib/edits/weights";
+import { markWeightDeleted, saveWeight } from "@/lib/edits/weights";
 import { newId } from "@/lib/new-id";
 
 import { dayOf, slot } from "../support/memory-device";
@@ -54,7 +54,7 @@ const EDITS = {
     saveWeight({ date: place.date, weightKg: 60 + n / 10 }),
   move: ({ place, n }) =>
     saveWeight({ date: place.date, weightKg: 70 }, DATES[n % 3]),
-  unweigh: ({ place }) => deleteWeight(place.date),
+  unweigh: ({ place }) => markWeightDeleted(place.date, true),
   create: ({ n }) =>
     defineExercise([newId()], { name: `Lift ${n % 3}`, bodyPart: "other" }),
   remove: ({ place }) =>
