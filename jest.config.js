@@ -19,7 +19,7 @@ const phoneProject = (platform) => {
     // Metro loads these from source. Their compiled copies lack the worklets
     // that Reanimated needs.
     moduleNameMapper: {
-      "^(react-native-(?:gesture-handler|draggable-flatlist))$":
+      "^(react-native-(?:gesture-handler|draggable-flatlist)|@gorhom/bottom-sheet)$":
         "<rootDir>/node_modules/$1/src",
       "^(react-native-gesture-handler)/(ReanimatedSwipeable)$":
         "<rootDir>/node_modules/$1/src/components/$2",

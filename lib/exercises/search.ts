@@ -8,8 +8,9 @@ import { nameKey } from "./names";
 const MAX_QUERY_WORDS = 6;
 const MAX_WORD_LENGTH = 32;
 
-// How far a word of the query is from a name. Fuse's scores lie above the first two.
+// How far a word of the query is from a name. Fuse's scores lie above the rest.
 const AT_WORD_START = 0;
+const AT_KEYWORD_START = 0.02;
 const LETTERS_SWAPPED = 0.05;
 const FUZZY = 0.1;
 
@@ -19,6 +20,9 @@ const wordsOf = (text: string): string[] =>
     .replace(/(\w[^\Ws])s\b/g, "$1")
     .split(/[\s-]+/)
     .filter(Boolean);
+
+const oneBegins = (words: readonly string[], start: string): boolean =>
+  words.some((word) => word.startsWith(start));
 
 /** Fuse counts two swapped letters as two errors, too many for a short word. */
 const withSwappedLetters = (word: string): string[] =>
@@ -43,7 +47,8 @@ export const exerciseSearch = (
     // Joined, so that "pullup" and "dead lift" match too.
     return {
       exercise,
-      words: [...words, ...wordsOf([exercise.bodyPart, ...keywords].join(" "))],
+      words,
+      keywords: wordsOf([exercise.bodyPart, ...keywords].join(" ")),
       joined: words.join(""),
     };
   });
@@ -65,11 +70,11 @@ export const exerciseSearch = (
         .map(({ refIndex, score = 0 }) => [refIndex, FUZZY + score]),
     );
     const swaps = withSwappedLetters(word);
-    return entries.map(({ words }, index) => {
-      const begins = (start: string): boolean =>
-        words.some((each) => each.startsWith(start));
-      if (begins(word)) return AT_WORD_START;
-      return swaps.some(begins)
+    return entries.map(({ words, keywords }, index) => {
+      if (oneBegins(words, word)) return AT_WORD_START;
+      if (oneBegins(keywords, word))
+        return keywords.includes(word) ? AT_WORD_START : AT_KEYWORD_START;
+      return swaps.some((swapped) => oneBegins(words, swapped))
         ? LETTERS_SWAPPED
         : (fuzzy.get(index) ?? Infinity);
     });
