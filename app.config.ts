@@ -50,6 +50,7 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: "single", favicon: "./assets/images/favicon.png" },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       "expo-splash-screen",

@@ -1,5 +1,3 @@
-import { fsum, max, sum } from "d3-array";
-
 export type Lift = { weightKg: number; reps: number };
 
 /** The figures of a group of sets. */
@@ -21,15 +19,30 @@ export const estimateOneRepMax = ({ weightKg, reps }: Lift): number => {
   return reps === 1 ? weightKg : (weightKg * (30 + reps)) / 30;
 };
 
-export const combineTotals = (parts: readonly Totals[]): Totals => ({
-  sets: sum(parts, (part) => part.sets),
-  reps: sum(parts, (part) => part.reps),
-  // A plain sum of many sets drifts far enough to round a half the wrong way.
-  volumeKg: fsum(parts, (part) => part.volumeKg),
-  maxWeightKg: max(parts, (part) => part.maxWeightKg) ?? 0,
-  maxReps: max(parts, (part) => part.maxReps) ?? 0,
-  oneRepMaxKg: max(parts, (part) => part.oneRepMaxKg) ?? 0,
-});
+/** Launch runs this for every day of the history, so it is one plain pass. */
+export const combineTotals = (parts: readonly Totals[]): Totals => {
+  const all = {
+    sets: 0,
+    reps: 0,
+    volumeKg: 0,
+    maxWeightKg: 0,
+    maxReps: 0,
+    oneRepMaxKg: 0,
+  };
+  // Kahan's sum: a plain one of many sets drifts far enough to round a half the wrong way.
+  let drift = 0;
+  for (const part of parts) {
+    const added = part.volumeKg - drift;
+    drift = all.volumeKg + added - all.volumeKg - added;
+    all.volumeKg += added;
+    all.sets += part.sets;
+    all.reps += part.reps;
+    all.maxWeightKg = Math.max(all.maxWeightKg, part.maxWeightKg);
+    all.maxReps = Math.max(all.maxReps, part.maxReps);
+    all.oneRepMaxKg = Math.max(all.oneRepMaxKg, part.oneRepMaxKg);
+  }
+  return all;
+};
 
 export const totalsOf = (lifts: readonly Lift[]): Totals =>
   combineTotals(

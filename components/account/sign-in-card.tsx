@@ -1,4 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
+import { useFormState } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
 
 import { TEXT } from "@/constants/texts";
@@ -12,6 +13,7 @@ import { CredentialField } from "./credential-field";
 
 export const SignInCard = (): ReactElement => {
   const { form, busyWith, notice, submit } = useSignInForm();
+  const { errors } = useFormState({ control: form.control });
   const passwordInput = useRef<TextInput>(null);
   const [revealed, setRevealed] = useState(false);
 
@@ -44,7 +46,7 @@ export const SignInCard = (): ReactElement => {
         }
         onSubmitEditing={() => void submit("logIn")}
       />
-      <FieldError message={form.formState.errors.root?.message} />
+      <FieldError message={errors.root?.message} />
       {notice !== undefined && (
         <Text variant="label" tone="accent" role="alert" aria-live="polite">
           {notice}

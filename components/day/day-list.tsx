@@ -23,6 +23,9 @@ type DayListProps = { day: Day; added: StackRoutes["Day"]["added"] };
 /** An exercise's name and buttons take about this many rows' height. */
 const ROWS_AROUND_SETS = 3;
 
+/** A longer day keeps only the rows near the screen, since each costs a little at every change. */
+const LONG_DAY_SETS = 100;
+
 const keyOf = (session: Session): string => session.exercise.id;
 
 const sessionsInFirstFrame = (sessions: readonly Session[]): number => {
@@ -65,7 +68,7 @@ export const DayList = ({ day, added }: DayListProps): ReactElement => {
         onReorder={reorder}
         initialNumToRender={sessionsInFirstFrame(sessions)}
         maxToRenderPerBatch={2}
-        windowSize={9}
+        windowSize={day.totals.sets > LONG_DAY_SETS ? 3 : 11}
         ListHeaderComponent={<DayHead day={day} />}
         ListFooterComponent={
           <View style={[styles.foot, { backgroundColor: colors.card }]}>

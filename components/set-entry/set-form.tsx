@@ -17,13 +17,10 @@ import { addSets, correctSet } from "@/lib/edits/sets";
 
 import { Button } from "../button";
 import { deleteSet } from "../day/delete-set";
-import { EmptyState } from "../empty-state";
 import { BackHeader } from "../headers";
 import { Prompt } from "../prompt";
 import { RoundButton } from "../round-button";
-import { ScreenScroll } from "../screen";
-import { SectionLabel } from "../section-label";
-import { SessionCard } from "./session-card";
+import { SessionList } from "./session-list";
 import { SetFields } from "./set-fields";
 import { SetStepper } from "./set-stepper";
 
@@ -104,35 +101,12 @@ export const SetForm = ({
           )
         }
       />
-      <ScreenScroll>
-        {past.map((each) => (
-          <SessionCard
-            key={each.date}
-            testID="past-session"
-            title={formatDate(each.date, "weekday")}
-            session={each}
-            onPick={draft.fillFrom}
-          />
-        ))}
-        {sets.length > 0 && (
-          <>
-            <SectionLabel>{TEXT.setEntry.thisDay}</SectionLabel>
-            <SessionCard
-              title={TEXT.common.sets(sets.length)}
-              session={session}
-              markedId={setId}
-              onPick={draft.fillFrom}
-            />
-          </>
-        )}
-        {past.length + sets.length === 0 && (
-          <EmptyState
-            icon="sparkles"
-            title={TEXT.setEntry.firstTime}
-            body={TEXT.setEntry.bodyweightHint}
-          />
-        )}
-      </ScreenScroll>
+      <SessionList
+        session={session}
+        past={past}
+        markedId={setId}
+        onPick={draft.fillFrom}
+      />
       <SetFields
         draft={draft}
         unit={unit}
