@@ -72,7 +72,14 @@ export const GraphCard = ({
           onSelect={select}
         />
       ) : (
-        <EmptyState icon="trending-up" title={TEXT.progress.tooFewDays} />
+        <EmptyState
+          icon="trending-up"
+          title={
+            gap === "bodyweightOnly"
+              ? TEXT.progress.nothingToEstimate
+              : TEXT.progress.tooFewDays
+          }
+        />
       )}
       {gap && (
         <Text variant="caption" tone="muted" centered>

@@ -20,6 +20,7 @@ export const progress = {
   bestSetReps: "Reps in the best set",
   totalReps: "Total reps",
   tooFewDays: "Log at least two days to see a graph.",
+  nothingToEstimate: "No 1RM to show",
   gaps: {
     noEstimate:
       "Only weighted sets of 1–12 reps count towards an estimated 1RM, so a day without one has no point.",

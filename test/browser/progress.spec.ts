@@ -94,4 +94,7 @@ test("a bodyweight exercise plots reps", async ({ page, createAccount }) => {
   await tap(page, "Progress");
   await expect(shown(page, "Reps in the best set")).toBeVisible();
   await expectSummary(page, ["12", "12", "+4"]);
+  await tap(page, "Estimated 1RM");
+  await expect(shown(page, "only bodyweight sets")).toBeVisible();
+  await expect(shown(page, EMPTY)).toBeHidden();
 });
