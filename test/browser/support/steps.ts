@@ -71,6 +71,8 @@ export const dragFinger = async (
     await touch("touchMove", step / 20);
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  // A finger lifted in motion starts a fling, and Chromium swallows the tap that follows one.
+  await page.waitForTimeout(150);
   await session.send("Input.dispatchTouchEvent", {
     type: "touchEnd",
     touchPoints: [],
