@@ -27,7 +27,7 @@ type PngActions = {
   retry: () => void;
 };
 
-const announce = (outcome: Outcome): void => {
+const showOutcome = (outcome: Outcome): void => {
   if (outcome === "refused") toast.error(TEXT.dayImage.refused);
   else if (outcome !== "closed") {
     haptics.success();
@@ -56,7 +56,7 @@ export const usePngActions = (picture: Picture, date: DateKey): PngActions => {
     if (status !== "ready") setRunning(action);
     try {
       const png = await keeper.current();
-      if (png) announce(await png[action](`setchalk-${date}.png`));
+      if (png) showOutcome(await png[action](`setchalk-${date}.png`));
     } catch {
       toast.error(TEXT.dayImage[`${action}Failed`]);
     } finally {
